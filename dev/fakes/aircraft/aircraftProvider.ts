@@ -1,0 +1,4 @@
+// SKELETON
+import type { FakeProvider } from "../FakeProvider";
+
+export const respondAsAircraftProvider: FakeProvider = () => undefined;

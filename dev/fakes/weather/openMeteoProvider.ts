@@ -1,0 +1,4 @@
+// SKELETON
+import type { FakeProvider } from "../FakeProvider";
+
+export const respondAsOpenMeteo: FakeProvider = () => undefined;

@@ -1,0 +1,6 @@
+// SKELETON
+import type { ReactElement } from "react";
+
+export default function SquawkBanner(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useSheetHeight } from "../../hooks/useSheetHeight";
+import { useStore } from "../../hooks/useStore";
+import { SPACING } from "../../theme/layout";
+import Sheet from "./Sheet";
+import Text from "./Text";
+
+// A longer title at the large size would push the tiles out of the opening height.
+const MAX_LARGE_TITLE_LENGTH = 28;
+
+interface DetailSheetProps {
+  badges: ReactNode;
+  title: string;
+  subtitle?: string;
+  /** One plain sentence that relates the selection to the user. */
+  sentence?: ReactNode;
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The frame of the aircraft, incident and spacecraft sheets. Closing it clears the selection. */
+export default function DetailSheet({
+  badges,
+  title,
+  subtitle,
+  sentence,
+  actions,
+  children,
+}: DetailSheetProps): ReactElement {
+  const clearSelection = useStore("selection", (state) => state.clearSelection);
+  return (
+    <Sheet
+      openHeight={useSheetHeight()}
+      header={<View style={styles.badges}>{badges}</View>}
+      actions={actions}
+      onClose={clearSelection}
+    >
+      <View style={styles.titles}>
+        <Text role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="secondary" tone="mutedForeground">
+            {subtitle}
+          </Text>
+        )}
+        {sentence !== undefined && (
+          <Text isTabular variant="rowTitle" tone="accent" style={styles.sentence}>
+            {sentence}
+          </Text>
+        )}
+      </View>
+      {children}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
+  titles: { gap: SPACING.xxs, marginBottom: -SPACING.xs },
+  sentence: { marginTop: SPACING.xxs },
+});

@@ -1,0 +1,63 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useTheme } from "../../hooks/useTheme";
+import { applyOpacity, type TextTone } from "../../theme/colors";
+import { MIN_TOUCH_SIZE, RADII, SPACING } from "../../theme/layout";
+import Text from "./Text";
+import Touchable from "./Touchable";
+
+interface NoticeProps {
+  icon: LucideIcon;
+  text: string;
+  tone?: TextTone;
+  action?: { label: string; onPress: () => void };
+}
+
+export default function Notice({
+  icon: Icon,
+  text,
+  tone = "mutedForeground",
+  action,
+}: NoticeProps): ReactElement {
+  const color = useTheme()[tone];
+  const tint = {
+    backgroundColor: applyOpacity(color, 0.07),
+    borderColor: applyOpacity(color, 0.25),
+  };
+  return (
+    <View style={[styles.notice, tint]}>
+      <Icon color={color} size={18} />
+      <Text variant="secondary" style={styles.text}>
+        {text}
+      </Text>
+      {action && (
+        <Touchable accessibilityLabel={action.label} onPress={action.onPress} style={styles.action}>
+          <Text variant="label" tone="accent">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingHorizontal: 14,
+    borderRadius: RADII.tile,
+    borderWidth: 1,
+  },
+  text: { flex: 1, paddingVertical: 10 },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: "40%",
+    justifyContent: "center",
+    paddingLeft: SPACING.xs,
+  },
+});

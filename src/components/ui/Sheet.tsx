@@ -1,0 +1,128 @@
+import BottomSheet, {
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetFooterProps,
+} from "@gorhom/bottom-sheet";
+import { useFocusEffect } from "@react-navigation/native";
+import X from "lucide-react-native/icons/x";
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { BackHandler, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useTheme } from "../../hooks/useTheme";
+import { RADII, SHADOWS, SPACING } from "../../theme/layout";
+import IconButton from "./IconButton";
+
+// The library takes the footer as a component type. A context keeps that type constant, so that
+// the buttons are not remounted in the middle of a press.
+const ActionsContext = createContext<ReactNode>(undefined);
+
+interface SheetProps {
+  openHeight: number;
+  /** Shown beside the close button. */
+  header: ReactNode;
+  /** Pinned to the bottom at every height. */
+  actions?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A sheet over the map that opens at `openHeight` and drags to full height. */
+export default function Sheet({
+  openHeight,
+  header,
+  actions,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const snapPoints = useMemo(() => [openHeight, "100%"], [openHeight]);
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
+  return (
+    <ActionsContext value={actions}>
+      <BottomSheet
+        // An accessible container would hide its children from VoiceOver.
+        accessible={false}
+        snapPoints={snapPoints}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        topInset={insets.top + SPACING.sm}
+        onClose={onClose}
+        backgroundStyle={[
+          styles.background,
+          { backgroundColor: theme.background, borderColor: theme.border },
+        ]}
+        handleStyle={styles.handle}
+        handleIndicatorStyle={[styles.handleIndicator, { backgroundColor: theme.mutedForeground }]}
+        footerComponent={actions ? ActionBar : undefined}
+      >
+        <View style={styles.header}>
+          <View style={styles.headerContent}>{header}</View>
+          <IconButton icon={X} accessibilityLabel="Close" onPress={onClose} />
+        </View>
+        <BottomSheetScrollView enableFooterMarginAdjustment={Boolean(actions)}>
+          <View style={styles.content}>{children}</View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </ActionsContext>
+  );
+}
+
+function ActionBar(footerProps: BottomSheetFooterProps): ReactElement {
+  const theme = useTheme();
+  const actions = useContext(ActionsContext);
+  return (
+    <BottomSheetFooter {...footerProps}>
+      <View
+        style={[styles.actions, { backgroundColor: theme.background, borderColor: theme.border }]}
+      >
+        {actions}
+      </View>
+    </BottomSheetFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    borderWidth: StyleSheet.hairlineWidth,
+    boxShadow: SHADOWS.floating,
+  },
+  handle: { paddingTop: SPACING.sm, paddingBottom: 0 },
+  handleIndicator: { width: 36, opacity: 0.5 },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
+  },
+  headerContent: { flex: 1 },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxl },
+  actions: {
+    flexDirection: "row",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+  },
+});

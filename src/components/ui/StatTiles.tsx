@@ -1,0 +1,60 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useTheme } from "../../hooks/useTheme";
+import { RADII, SPACING } from "../../theme/layout";
+import IconTile from "./IconTile";
+import Text from "./Text";
+
+export interface Stat {
+  icon: LucideIcon;
+  label: string;
+  value: string;
+}
+
+interface StatTilesProps {
+  stats: readonly Stat[];
+}
+
+/** Two columns of tiles; an odd last tile takes the full width. */
+export default function StatTiles({ stats }: StatTilesProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <View style={styles.grid}>
+      {stats.map(({ icon, label, value }) => (
+        <View
+          key={label}
+          accessible
+          accessibilityLabel={`${label}: ${value}`}
+          style={[styles.tile, { backgroundColor: theme.muted, borderColor: theme.border }]}
+        >
+          <IconTile icon={icon} size={32} />
+          <View style={styles.texts}>
+            <Text variant="footnote" tone="mutedForeground">
+              {label}
+            </Text>
+            <Text isTabular variant="stat">
+              {value}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: "45%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    padding: 10,
+    borderRadius: RADII.tile,
+    borderWidth: 1,
+  },
+  texts: { flex: 1 },
+});

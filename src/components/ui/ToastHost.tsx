@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig } from "react-native-toast-message";
+
+import { DARK_COLORS } from "../../theme/colors";
+import { SPACING } from "../../theme/layout";
+import OverlayCard from "./OverlayCard";
+import Text from "./Text";
+
+const TOAST_CONFIG: ToastConfig = {
+  notice: ({ text1 }) => (
+    <OverlayCard style={styles.toast}>
+      <Text variant="label">{text1}</Text>
+    </OverlayCard>
+  ),
+};
+
+export default function ToastHost(): ReactElement {
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACING.md} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    marginHorizontal: SPACING.xxl,
+    padding: SPACING.lg,
+    backgroundColor: DARK_COLORS.border,
+  },
+});

@@ -1,0 +1,8 @@
+import { useWindowDimensions } from "react-native";
+
+const OPEN_HEIGHT_FRACTION = 0.45;
+
+/** Returns the height at which a detail sheet opens. */
+export function useSheetHeight(): number {
+  return Math.round(useWindowDimensions().height * OPEN_HEIGHT_FRACTION);
+}

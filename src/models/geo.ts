@@ -1,0 +1,28 @@
+import type { Timestamp } from "./time";
+
+/** WGS 84 degrees. */
+export interface Coordinate {
+  lat: number;
+  lon: number;
+}
+
+/** Degrees. `west` is greater than `east` when the box crosses the antimeridian. */
+export type BoundingBox = readonly [west: number, south: number, east: number, north: number];
+
+export interface UserPosition extends Coordinate {
+  /** Height above the ellipsoid; absent when the device reports none. */
+  altitudeM?: number;
+  measuredAt: Timestamp;
+}
+
+export interface Viewport {
+  center: Coordinate;
+  zoom: number;
+  bounds: BoundingBox;
+}
+
+/** A direction from an observer: azimuth clockwise from true north, elevation above the horizon. */
+export interface LookAngles {
+  azimuthDeg: number;
+  elevationDeg: number;
+}

@@ -1,0 +1,4 @@
+export type Selection =
+  | { kind: "aircraft"; hex: string }
+  | { kind: "incident"; incidentId: string }
+  | { kind: "spacecraft"; noradId: number };

@@ -1,0 +1,26 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+
+export type TabParamList = {
+  Map: undefined;
+  Overhead: undefined;
+  Incidents: undefined;
+  Space: undefined;
+  Settings: undefined;
+};
+
+export type RootParamList = {
+  FirstRun: undefined;
+  Tabs: NavigatorScreenParams<TabParamList>;
+  Search: undefined;
+  Alerts: undefined;
+  About: undefined;
+};
+
+type AppParamList = RootParamList;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends AppParamList {}
+  }
+}

@@ -1,0 +1,3 @@
+export interface SpeechService {
+  speak(text: string): void;
+}
