@@ -1,0 +1,12 @@
+export const EMERGENCY_SQUAWKS = ["7700", "7600", "7500"] as const;
+
+const MEANING_BY_SQUAWK = new Map([
+  ["7700", "General emergency"],
+  ["7600", "Radio failure"],
+  ["7500", "Unlawful interference"],
+]);
+
+/** Returns what an emergency `code` stands for, or undefined for any other code. */
+export function getSquawkMeaning(code: string | undefined): string | undefined {
+  return code === undefined ? undefined : MEANING_BY_SQUAWK.get(code);
+}
