@@ -58,7 +58,7 @@ module.exports = defineConfig([
   restrictImports(["src/{feeds,polling,stores}/**/*.ts"], [NO_DEVICE_SERVICES, NO_REACT]),
   restrictImports(["src/{lib,models}/**/*.ts"], [NO_DEVICE_SERVICES, NO_REACT, NO_EFFECTS]),
   {
-    files: ["test/**", "**/*.config.js"],
+    files: ["test/**", "plugins/**", "**/*.config.js"],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
 ]);
