@@ -110,6 +110,16 @@ export const SPACECRAFT_COLORS: Record<SpacecraftGroup, string> = {
   starlink: "#7DD3FC",
 };
 
+/** The sky plot is a night sky in both themes, so that the map's marker colours stay legible. */
+export const SKY_COLORS = {
+  zenith: "#0C0A24",
+  midSky: "#1B1750",
+  horizon: "#3F2C94",
+  bezel: "#13112B",
+  line: "#C4B5FD",
+  label: "#EDE9FE",
+} as const;
+
 /** Returns `hexColor` (`#RRGGBB`) at `opacity` (0 to 1). */
 export function applyOpacity(hexColor: string, opacity: number): string {
   const alpha = Math.round(opacity * 255).toString(16);
