@@ -6,6 +6,11 @@ export class FakeNotifier {
   permission = "granted";
   /** The user's answer to the next system prompt. */
   promptAnswer = "granted";
+  blockedChannels = [];
+  /** While true, showing a notification rejects. */
+  isFailing = false;
+  /** The tap that launches the app; the next `onTap` handler receives it. */
+  launchTarget = undefined;
   tapHandlers = new Set();
 
   async getPermission() {
@@ -17,11 +22,17 @@ export class FakeNotifier {
     return this.permission;
   }
 
+  async listBlockedChannels() {
+    return this.blockedChannels;
+  }
+
   async notify(title, body, incidentId, channel = "ordinary") {
+    if (this.isFailing) throw new Error(`Could not show the notification for "${incidentId}"`);
     this.notifications.push({ title, body, incidentId, channel });
   }
 
   async notifySummary(summary) {
+    if (this.isFailing) throw new Error(`Could not show the summary "${summary.id}"`);
     this.summaries.push(summary);
   }
 
@@ -39,6 +50,8 @@ export class FakeNotifier {
 
   onTap(handler) {
     this.tapHandlers.add(handler);
+    if (this.launchTarget) handler(this.launchTarget);
+    this.launchTarget = undefined;
     return () => this.tapHandlers.delete(handler);
   }
 

@@ -1,8 +1,8 @@
 import Toast from "react-native-toast-message";
 
+import type { AlertChannel, NotificationTarget } from "../../src/models/notification";
 import type { PermissionStatus } from "../../src/models/permission";
 import type {
-  NotificationTarget,
   Notifier,
   ReminderNotification,
   SummaryNotification,
@@ -30,12 +30,16 @@ export class ToastNotifier implements Notifier {
     return this.permission;
   }
 
+  async listBlockedChannels(): Promise<AlertChannel[]> {
+    return [];
+  }
+
   async notify(title: string, body: string, incidentId: string): Promise<void> {
     this.showToast(title, body, { kind: "incident", incidentId });
   }
 
-  async notifySummary({ title, body, channel }: SummaryNotification): Promise<void> {
-    if (channel !== "silent") this.showToast(title, body, { kind: "incident-list" });
+  async notifySummary({ title, body, channel, target }: SummaryNotification): Promise<void> {
+    if (channel !== "silent") this.showToast(title, body, target);
   }
 
   async scheduleReminder(reminder: ReminderNotification): Promise<void> {

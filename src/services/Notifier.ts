@@ -1,14 +1,7 @@
+import type { AlertChannel, NotificationTarget } from "../models/notification";
 import type { PermissionStatus } from "../models/permission";
 import type { Timestamp } from "../models/time";
 import type { Unsubscribe } from "./Unsubscribe";
-
-export type AlertChannel = "serious" | "ordinary" | "silent";
-
-/** What a tap on a notification opens. */
-export type NotificationTarget =
-  | { kind: "incident"; incidentId: string }
-  | { kind: "spacecraft"; noradId: number }
-  | { kind: "incident-list" };
 
 export interface SummaryNotification {
   /** A later summary with the same `id` replaces this one. */
@@ -16,6 +9,7 @@ export interface SummaryNotification {
   title: string;
   body: string;
   channel: AlertChannel;
+  target: NotificationTarget;
 }
 
 export interface ReminderNotification {
@@ -29,6 +23,8 @@ export interface ReminderNotification {
 export interface Notifier {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
+  /** Resolves with the Android channels that the user has turned off in system settings. */
+  listBlockedChannels(): Promise<AlertChannel[]>;
   notify(title: string, body: string, incidentId: string, channel?: AlertChannel): Promise<void>;
   notifySummary(summary: SummaryNotification): Promise<void>;
   scheduleReminder(reminder: ReminderNotification): Promise<void>;
