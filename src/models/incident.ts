@@ -69,6 +69,8 @@ export interface Incident extends Coordinate {
   /** Absent when the agency publishes no time. */
   updatedAt?: Timestamp;
   firstSeenAt: Timestamp;
+  /** Other feeds' reports of the same earthquake. Set by `mergeEarthquakes`; never stored. */
+  otherReports?: readonly Incident[];
 }
 
 export type FeedState = "ok" | "stale" | "failing";
@@ -79,6 +81,8 @@ export interface FeedStatus {
   lastSuccessAt?: Timestamp;
   /** The reason for the last failure, in words for the user. */
   lastError?: string;
+  /** True when the last result lacks the records of a failed request; `lastError` is then set. */
+  isPartial?: boolean;
   consecutiveFailureCount: number;
 }
 

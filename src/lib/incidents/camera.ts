@@ -1,0 +1,36 @@
+import { GLOBE_ZOOM_THRESHOLD, type CameraTarget } from "../../models/camera";
+import type { Incident } from "../../models/incident";
+import { getLongitudeSpanDeg } from "../geo/bounds";
+import { RADIANS_PER_DEGREE, wrapLongitude } from "../geo/sphere";
+
+const WORLD_SIZE_AT_ZOOM_0 = 512;
+// The side, in points, of the square that a phone shows between the live strip and a sheet.
+const FRAME_SIZE = 240;
+const MIN_ZOOM = GLOBE_ZOOM_THRESHOLD + 0.5;
+const MAX_ZOOM = 12;
+// These are felt across a region, and are often at sea, where a close view shows only water.
+const REGIONAL_CATEGORIES = ["earthquake", "cyclone", "volcano"];
+const REGIONAL_ZOOM = 7;
+const TERRAIN_ZOOM = 14;
+const TERRAIN_PITCH_DEG = 65;
+
+/** Returns a top-down camera that shows the whole area of `incident`, or its surroundings. */
+export function getIncidentCamera(incident: Incident): CameraTarget {
+  const { bounds, lat, lon } = incident;
+  if (!bounds) {
+    const zoom = REGIONAL_CATEGORIES.includes(incident.category) ? REGIONAL_ZOOM : MAX_ZOOM;
+    return { center: { lat, lon }, zoom, pitchDeg: 0 };
+  }
+  const [west, south, , north] = bounds;
+  const widthDeg = getLongitudeSpanDeg(bounds);
+  const center = { lat: (south + north) / 2, lon: wrapLongitude(west + widthDeg / 2) };
+  const mercatorHeightDeg = (north - south) / Math.cos(center.lat * RADIANS_PER_DEGREE);
+  const worldFraction = Math.max(widthDeg, mercatorHeightDeg) / 360;
+  const zoom = Math.log2(FRAME_SIZE / (WORLD_SIZE_AT_ZOOM_0 * worldFraction));
+  return { center, zoom: Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom)), pitchDeg: 0 };
+}
+
+/** Returns a close, tilted camera on the marker of `incident`. */
+export function getTerrainCamera({ lat, lon }: Incident): CameraTarget {
+  return { center: { lat, lon }, zoom: TERRAIN_ZOOM, pitchDeg: TERRAIN_PITCH_DEG };
+}
