@@ -12,3 +12,9 @@ export interface CameraTarget {
 }
 
 export type MapStatus = "loading" | "ready" | "unreachable" | "no-token";
+
+/** The whole Earth fits the width of a phone. */
+export const GLOBE_ZOOM = 1;
+
+/** The 25 km alert radius fits the width of a phone. */
+export const LOCAL_ZOOM = 8.6;
