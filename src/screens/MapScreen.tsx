@@ -1,36 +1,60 @@
-// SKELETON
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useState, type ReactElement } from "react";
-import { View } from "react-native";
+import { StatusBar } from "expo-status-bar";
+import { useCallback, useContext, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
-import SquawkBanner from "../components/aircraft/SquawkBanner";
 import SaveLocationDialog from "../components/alerts/SaveLocationDialog";
-import DangerBanner from "../components/incidents/DangerBanner";
+import LayersSheet from "../components/map/layers/LayersSheet";
 import LiveMap from "../components/map/LiveMap";
+import MapOverlays from "../components/map/MapOverlays";
+import MissingTokenState from "../components/map/MissingTokenState";
 import SelectionSheet from "../components/map/SelectionSheet";
-import WeatherChip from "../components/weather/WeatherChip";
+import ErrorBoundary from "../components/ui/ErrorBoundary";
 import { useRuntime } from "../hooks/useRuntime";
+import { ScreenVisibilityContext, useStore } from "../hooks/useStore";
 import type { Coordinate } from "../models/geo";
 
 export default function MapScreen(): ReactElement {
   const { stores } = useRuntime();
-  const [pressed, setPressed] = useState<Coordinate>();
+  const isVisible = useContext(ScreenVisibilityContext);
+  const isTokenMissing = useStore("map", (state) => state.status === "no-token");
+  const hasSelection = useStore("selection", (state) => state.selection !== undefined);
+  const [isLayersOpen, setIsLayersOpen] = useState(false);
+  const [coordinateToSave, setCoordinateToSave] = useState<Coordinate>();
+
   useFocusEffect(
     useCallback(() => {
       stores.map.setState({ isVisible: true });
       return () => stores.map.setState({ isVisible: false });
     }, [stores]),
   );
+
+  // A selection replaces the Layers sheet.
+  if (hasSelection && isLayersOpen) setIsLayersOpen(false);
+
   return (
-    <View style={{ flex: 1 }}>
-      <LiveMap onLongPress={setPressed} />
-      <View style={{ position: "absolute", top: 100, left: 12, right: 12, gap: 8 }}>
-        <SquawkBanner />
-        <DangerBanner />
-        <WeatherChip />
-      </View>
+    <View style={styles.screen}>
+      {isVisible && <StatusBar style="light" />}
+      <ErrorBoundary subject="The map">
+        <LiveMap onLongPress={setCoordinateToSave} />
+      </ErrorBoundary>
+      {isTokenMissing && <MissingTokenState />}
+      <MapOverlays
+        isSheetOpen={hasSelection || isLayersOpen}
+        onOpenLayers={() => setIsLayersOpen(true)}
+      />
       <SelectionSheet />
-      {pressed && <SaveLocationDialog coordinate={pressed} onClose={() => setPressed(undefined)} />}
+      {isLayersOpen && <LayersSheet onClose={() => setIsLayersOpen(false)} />}
+      {coordinateToSave && (
+        <SaveLocationDialog
+          coordinate={coordinateToSave}
+          onClose={() => setCoordinateToSave(undefined)}
+        />
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

@@ -1,0 +1,68 @@
+import CloudSun from "lucide-react-native/icons/cloud-sun";
+import Plane from "lucide-react-native/icons/plane";
+import Shield from "lucide-react-native/icons/shield";
+import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
+
+import { useSetting, useStore } from "../../../hooks/useStore";
+import FeedLayerGroups from "../../incidents/FeedLayerGroups";
+import SpacecraftLayerRows from "../../spacecraft/SpacecraftLayerRows";
+import RowGroup from "../../ui/RowGroup";
+import Sheet from "../../ui/Sheet";
+import SwitchRow from "../../ui/SwitchRow";
+import Text from "../../ui/Text";
+import MapLegend from "./MapLegend";
+import MapStylePicker from "./MapStylePicker";
+
+const OPEN_HEIGHT_FRACTION = 0.56;
+
+interface LayersSheetProps {
+  onClose: () => void;
+}
+
+export default function LayersSheet({ onClose }: LayersSheetProps): ReactElement {
+  const { height } = useWindowDimensions();
+  const layers = useSetting("layers");
+  const setLayer = useStore("settings", (state) => state.setLayer);
+  return (
+    <Sheet
+      openHeight={Math.round(height * OPEN_HEIGHT_FRACTION)}
+      header={
+        <Text role="heading" variant="heading">
+          Layers
+        </Text>
+      }
+      onClose={onClose}
+    >
+      <MapStylePicker />
+      <RowGroup title="Sky">
+        <SwitchRow
+          icon={Plane}
+          title="Aircraft"
+          subtitle="Live positions every 10 seconds"
+          isOn={layers.aircraft}
+          onChange={(isOn) => setLayer("aircraft", isOn)}
+        />
+        {layers.aircraft && (
+          <SwitchRow
+            icon={Shield}
+            title="Military only"
+            subtitle="Every tracked military aircraft, worldwide"
+            isOn={layers.militaryOnly}
+            onChange={(isOn) => setLayer("militaryOnly", isOn)}
+          />
+        )}
+        <SwitchRow
+          icon={CloudSun}
+          title="Weather"
+          subtitle="Conditions and wind at the map's centre"
+          isOn={layers.weather}
+          onChange={(isOn) => setLayer("weather", isOn)}
+        />
+      </RowGroup>
+      <SpacecraftLayerRows />
+      <FeedLayerGroups />
+      <MapLegend />
+    </Sheet>
+  );
+}
