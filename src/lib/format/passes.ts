@@ -1,0 +1,72 @@
+import { addDays } from "date-fns/addDays";
+import { format } from "date-fns/format";
+import { isSameDay } from "date-fns/isSameDay";
+
+import type { Pass, PassVisibility } from "../../models/spacecraft";
+import { HOUR_MS, MINUTE_MS, SECOND_MS, type Timestamp } from "../../models/time";
+import { getCompassPoint } from "./directions";
+import { formatClockTime } from "./times";
+
+export const NO_PASS_TEXT = "No visible pass in 48 h";
+
+export const VISIBILITY_LABELS: Record<PassVisibility, string> = {
+  visible: "Visible",
+  daylight: "Daylight",
+  shadow: "In shadow",
+};
+
+/** Returns "Today", "Tomorrow" or a weekday, in the device's time zone. */
+export function formatDay(timestamp: Timestamp, nowMs: Timestamp): string {
+  if (isSameDay(timestamp, nowMs)) return "Today";
+  return isSameDay(timestamp, addDays(nowMs, 1)) ? "Tomorrow" : format(timestamp, "EEEE");
+}
+
+/** Returns "8:42 pm" for today, otherwise "Tomorrow, 8:42 pm". */
+export function formatPassTime(timestamp: Timestamp, nowMs: Timestamp): string {
+  const clockTime = formatClockTime(timestamp);
+  return isSameDay(timestamp, nowMs) ? clockTime : `${formatDay(timestamp, nowMs)}, ${clockTime}`;
+}
+
+/** Returns "5 min" or "3 h 20 min". */
+export function formatMinutes(durationMs: number): string {
+  const minuteCount = Math.round(durationMs / MINUTE_MS);
+  if (minuteCount < 120) return minuteCount < 1 ? "Under 1 min" : `${minuteCount} min`;
+  return `${Math.floor(minuteCount / 60)} h ${minuteCount % 60} min`;
+}
+
+/** Returns "7:04:09", or "4:09" in the last hour. */
+export function formatCountdown(durationMs: number): string {
+  const remainingMs = Math.ceil(Math.max(0, durationMs) / SECOND_MS) * SECOND_MS;
+  const hours = Math.floor(remainingMs / HOUR_MS);
+  const minutes = String(Math.floor((remainingMs % HOUR_MS) / MINUTE_MS));
+  const seconds = String((remainingMs % MINUTE_MS) / SECOND_MS).padStart(2, "0");
+  return hours > 0 ? `${hours}:${minutes.padStart(2, "0")}:${seconds}` : `${minutes}:${seconds}`;
+}
+
+/** Returns "Rises in the south-west, sets in the east". */
+export function describePassDirections({ riseAzimuthDeg, setAzimuthDeg }: Pass): string {
+  return `Rises in the ${getCompassPoint(riseAzimuthDeg).name}, sets in the ${getCompassPoint(setAzimuthDeg).name}`;
+}
+
+export function describePassVisibility({ visibility, visibleInterval }: Pass): string {
+  if (!visibleInterval) {
+    return visibility === "daylight"
+      ? "The sky will be too bright to see it"
+      : "It will be in the Earth's shadow, so you won't see it";
+  }
+  const startTime = formatClockTime(visibleInterval.startAt);
+  const endTime = formatClockTime(visibleInterval.endAt);
+  return startTime === endTime
+    ? `Visible to the eye briefly at ${startTime}`
+    : `Visible to the eye from ${startTime} to ${endTime}`;
+}
+
+/** Returns the sheet's sentence for the first pass that has not ended. */
+export function describeNextPass(pass: Pass | undefined, nowMs: Timestamp): string {
+  if (!pass) return NO_PASS_TEXT;
+  if (pass.riseAt <= nowMs) {
+    return `Passing over you now, sets in the ${getCompassPoint(pass.setAzimuthDeg).name} at ${formatClockTime(pass.setAt)}`;
+  }
+  const time = formatPassTime(pass.riseAt, nowMs).replace("Tomorrow", "tomorrow");
+  return `Next pass ${time}, rises in the ${getCompassPoint(pass.riseAzimuthDeg).name}`;
+}
