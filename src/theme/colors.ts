@@ -120,6 +120,20 @@ export const SKY_COLORS = {
   label: "#EDE9FE",
 } as const;
 
+/** Marks drawn on the map. The dark outline keeps them legible on every base style. */
+export const MAP_COLORS = {
+  outline: "#0A0A0F",
+  selection: "#C4B5FD",
+  secondaryLabel: "#E2E8F0",
+  emergencyLabel: "#FCA5A5",
+  night: "#01030F",
+  /** The ground while the base map is unreachable. */
+  plainGround: "#1B2230",
+  horizon: "#7FA8E8",
+  upperAtmosphere: "#1E3A8A",
+  space: "#05060C",
+} as const;
+
 /** Returns `hexColor` (`#RRGGBB`) at `opacity` (0 to 1). */
 export function applyOpacity(hexColor: string, opacity: number): string {
   const alpha = Math.round(opacity * 255).toString(16);
