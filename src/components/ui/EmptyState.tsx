@@ -14,6 +14,8 @@ interface EmptyStateProps {
   title: string;
   message: string;
   tone?: TextTone;
+  /** Takes less height, for a screen that shows other content above it. */
+  isCompact?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
@@ -22,12 +24,13 @@ export default function EmptyState({
   title,
   message,
   tone = "accent",
+  isCompact = false,
   action,
 }: EmptyStateProps): ReactElement {
   const theme = useTheme();
   return (
-    <View style={styles.container}>
-      <IconTile icon={icon} color={theme[tone]} size={72} isRound />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <IconTile icon={icon} color={theme[tone]} size={isCompact ? 44 : 72} isRound />
       <View style={styles.texts}>
         <Text role="heading" variant="heading" style={styles.centered}>
           {title}
@@ -49,6 +52,7 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     padding: SPACING.xxl,
   },
+  compactContainer: { gap: SPACING.sm, paddingVertical: 0 },
   texts: { maxWidth: 320, gap: SPACING.sm },
   centered: { textAlign: "center" },
   button: { minWidth: 200, marginTop: SPACING.xs },
