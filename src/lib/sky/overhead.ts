@@ -2,6 +2,9 @@ import type { Aircraft } from "../../models/aircraft";
 import type { Coordinate } from "../../models/geo";
 import { getDistanceKm, KM_PER_DEGREE } from "../geo/sphere";
 
+// More than this would fill the horizon of a phone-sized sky plot.
+const MAX_PLOTTED_AIRCRAFT_COUNT = 30;
+
 export interface OverheadRow {
   aircraft: Aircraft;
   distanceKm: number;
@@ -58,4 +61,15 @@ export function findClosestAircraft(
     if (!closest || compareRows(row, closest) < 0) closest = row;
   }
   return closest;
+}
+
+/** Returns the aircraft of `rows` for the sky plot: emergencies first, then the nearest, up to 30. */
+export function selectPlottedAircraft(rows: readonly OverheadRow[]): Aircraft[] {
+  const plottable = rows
+    .map((row) => row.aircraft)
+    .filter((aircraft) => typeof aircraft.altitudeFt === "number");
+  return [
+    ...plottable.filter((aircraft) => aircraft.isEmergency),
+    ...plottable.filter((aircraft) => !aircraft.isEmergency),
+  ].slice(0, MAX_PLOTTED_AIRCRAFT_COUNT);
 }

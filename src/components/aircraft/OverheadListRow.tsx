@@ -1,0 +1,169 @@
+import Timer from "lucide-react-native/icons/timer";
+import { memo, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useSetting, useStore } from "../../hooks/useStore";
+import { useTheme } from "../../hooks/useTheme";
+import { getAircraftName } from "../../lib/aircraft/names";
+import { formatAltitude, formatDistance, MISSING_VALUE } from "../../lib/format/quantities";
+import { getAircraftColor } from "../../lib/mapLayers/aircraftColor";
+import { getTypeName, getVerticalTrend } from "../../lib/sky/aircraftDetails";
+import { describeClosestApproach, describeDirection } from "../../lib/sky/sentences";
+import type { Aircraft } from "../../models/aircraft";
+import type { UserPosition } from "../../models/geo";
+import { SKY_COLORS } from "../../theme/colors";
+import { RADII, SPACING } from "../../theme/layout";
+import Card from "../ui/Card";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+import AircraftBadges from "./AircraftBadges";
+import SilhouetteIcon from "./SilhouetteIcon";
+import { TREND_ICONS } from "./trendIcons";
+
+interface OverheadListRowProps {
+  aircraft: Aircraft;
+  distanceKm: number;
+  observer: UserPosition;
+  onPress: (aircraft: Aircraft) => void;
+}
+
+export default memo(function OverheadListRow({
+  aircraft,
+  distanceKm,
+  observer,
+  onPress,
+}: OverheadListRowProps): ReactElement {
+  const theme = useTheme();
+  const units = useSetting("units");
+  const name = getAircraftName(aircraft);
+  const typeName = getTypeName(aircraft);
+  const distance = formatDistance(distanceKm, units);
+  const altitude = formatAltitude(aircraft.altitudeFt, units);
+  const trend = getVerticalTrend(aircraft);
+  const TrendIcon = trend && trend !== "level" && TREND_ICONS[trend];
+  const summaryParts = [
+    name,
+    aircraft.isEmergency && "emergency",
+    aircraft.isMilitary && "military",
+    typeName,
+    `${distance} away`,
+    typeof aircraft.altitudeFt === "number" && `altitude ${altitude}`,
+    trend,
+  ];
+
+  return (
+    <SightingButton
+      aircraft={aircraft}
+      observer={observer}
+      summary={summaryParts.filter(Boolean).join(", ")}
+      onPress={onPress}
+      icon={
+        <SilhouetteIcon
+          silhouette={aircraft.silhouette}
+          color={getAircraftColor(aircraft)}
+          size={30}
+        />
+      }
+    >
+      <View style={styles.line}>
+        <View style={styles.name}>
+          <Text variant="cardTitle">{name}</Text>
+          <AircraftBadges aircraft={aircraft} />
+        </View>
+        <Text isTabular variant="stat">
+          {distance}
+        </Text>
+      </View>
+      <View style={styles.line}>
+        <Text variant="secondary" tone="mutedForeground" numberOfLines={1} style={styles.type}>
+          {typeName ?? MISSING_VALUE}
+        </Text>
+        {TrendIcon && <TrendIcon color={theme.mutedForeground} size={14} strokeWidth={2.5} />}
+        <Text isTabular variant="secondary" tone="mutedForeground">
+          {altitude}
+        </Text>
+      </View>
+    </SightingButton>
+  );
+});
+
+interface SightingButtonProps extends Omit<OverheadListRowProps, "distanceKm"> {
+  summary: string;
+  icon: ReactNode;
+  children: ReactNode;
+}
+
+/** Re-renders when the clock changes one of its sentences; `icon` and `children` do not. */
+function SightingButton({
+  aircraft,
+  observer,
+  summary,
+  onPress,
+  icon,
+  children,
+}: SightingButtonProps): ReactElement {
+  const theme = useTheme();
+  const units = useSetting("units");
+  const direction = useStore("clock", ({ nowMs }) => describeDirection(aircraft, observer, nowMs));
+  const approach = useStore("clock", ({ nowMs }) =>
+    describeClosestApproach(aircraft, observer, nowMs, units),
+  );
+  return (
+    <Touchable
+      accessibilityLabel={[summary, direction, approach].filter(Boolean).join(". ")}
+      onPress={() => onPress(aircraft)}
+      style={styles.button}
+    >
+      <Card style={aircraft.isEmergency && { borderColor: theme.danger }}>
+        <View style={styles.main}>
+          <View style={styles.iconTile}>{icon}</View>
+          <View style={styles.texts}>
+            {children}
+            <Text isTabular variant="label">
+              {direction}
+            </Text>
+          </View>
+        </View>
+        {approach !== undefined && (
+          <View style={[styles.approach, { borderColor: theme.border }]}>
+            <Timer color={theme.accent} size={14} strokeWidth={2.5} />
+            <Text isTabular variant="label" tone="accent" style={styles.type}>
+              {approach}
+            </Text>
+          </View>
+        )}
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+  main: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+  },
+  iconTile: {
+    width: 46,
+    height: 46,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.tile,
+    backgroundColor: SKY_COLORS.midSky,
+  },
+  texts: { flex: 1 },
+  line: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  name: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+  type: { flex: 1 },
+  approach: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});
