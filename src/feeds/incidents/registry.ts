@@ -4,6 +4,9 @@ import { FEED_IDS, type FeedId } from "../../models/incident";
 import { DAY_MS, HOUR_MS } from "../../models/time";
 import type { FeedDependencies } from "../FeedSource";
 import type { IncidentFeedInfo, IncidentSource } from "./IncidentSource";
+import { createNswRfsSource } from "./nswRfsSource";
+import { createUsgsSource } from "./usgsSource";
+import { createVicEmvSource } from "./vicEmvSource";
 
 /** Exceeds the alert radius, so that a warning just across a border is polled. */
 const REGION_MARGIN_KM = 35;
@@ -155,7 +158,7 @@ export const INCIDENT_FEEDS: Record<FeedId, IncidentFeedInfo> = {
 
 // SKELETON
 export function createIncidentSources(
-  _dependencies: FeedDependencies,
+  dependencies: FeedDependencies,
 ): Record<FeedId, IncidentSource> {
   const fetch = async () => ({
     records: [],
@@ -163,5 +166,10 @@ export function createIncidentSources(
     partialErrors: [],
     unresolvedIds: [],
   });
-  return Object.fromEntries(FEED_IDS.map((id) => [id, { fetch }])) as never;
+  return {
+    ...Object.fromEntries(FEED_IDS.map((id) => [id, { fetch }])),
+    usgs: createUsgsSource(dependencies),
+    "nsw-rfs": createNswRfsSource(dependencies),
+    "vic-emv": createVicEmvSource(dependencies),
+  } as never;
 }
