@@ -33,7 +33,7 @@ export function createRuntime(services: AppServices): Runtime {
   const location = createLocationTracker(context);
   const aircraft = createAircraftPoller(context);
   const incidents = createIncidentPoller(context);
-  const alerts = createAlertPoller(context, incidents);
+  const alerts = createAlertPoller(context);
   const spacecraft = createSpacecraftPoller(context);
   const weather = createWeatherPoller(context);
   const pollers: Poller[] = [incidents, alerts, aircraft, spacecraft, weather];

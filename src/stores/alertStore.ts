@@ -16,8 +16,6 @@ export interface AlertState {
   blockedChannels: readonly AlertChannel[];
   /** False when the system forbids background work or refused to register the task. */
   isBackgroundAvailable: boolean;
-  /** True once the stored values above have been read. */
-  isRestored: boolean;
 }
 
 export function createAlertStore(): StoreApi<AlertState> {
@@ -28,6 +26,5 @@ export function createAlertStore(): StoreApi<AlertState> {
     notificationPermission: undefined,
     blockedChannels: [],
     isBackgroundAvailable: true,
-    isRestored: false,
   }));
 }

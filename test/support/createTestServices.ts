@@ -24,5 +24,7 @@ export function createTestServices({ scenarioId = "empty", settings = {} } = {})
 
 /** Returns the services of a new process: the same device, with no feed state in memory. */
 export function recreateServices(services) {
-  return { ...services, feeds: createFeedSources(services) };
+  // Process-wide state is keyed by the storage object, so a new process gets a new handle to it.
+  const storage = Object.create(services.storage);
+  return { ...services, storage, feeds: createFeedSources(services) };
 }

@@ -74,7 +74,7 @@ const IOS_OPTIONS: Record<ChannelId, NotificationIOS> = {
   reminders: { sound: "default", interruptionLevel: "active" },
 };
 
-// Notifee's Android bundle does not preserve number types, so every value in `data` is a string.
+// Every value in a notification's `data` is stored as a string.
 const tapDataSchema = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("incident"), incidentId: z.string() }),
   z.object({ kind: z.literal("spacecraft"), noradId: z.coerce.number() }),
