@@ -14,6 +14,8 @@ interface DetailSheetProps {
   badges: ReactNode;
   title: string;
   subtitle?: string;
+  /** Shown before the title and the subtitle. */
+  icon?: ReactNode;
   /** One plain sentence that relates the selection to the user. */
   sentence?: ReactNode;
   actions?: ReactNode;
@@ -25,6 +27,7 @@ export default function DetailSheet({
   badges,
   title,
   subtitle,
+  icon,
   sentence,
   actions,
   children,
@@ -38,14 +41,22 @@ export default function DetailSheet({
       onClose={clearSelection}
     >
       <View style={styles.titles}>
-        <Text role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="secondary" tone="mutedForeground">
-            {subtitle}
-          </Text>
-        )}
+        <View style={styles.titleRow}>
+          {icon}
+          <View style={styles.titleTexts}>
+            <Text
+              role="heading"
+              variant={title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"}
+            >
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text variant="secondary" tone="mutedForeground">
+                {subtitle}
+              </Text>
+            )}
+          </View>
+        </View>
         {sentence !== undefined && (
           <Text isTabular variant="rowTitle" tone="accent" style={styles.sentence}>
             {sentence}
@@ -60,5 +71,7 @@ export default function DetailSheet({
 const styles = StyleSheet.create({
   badges: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
   titles: { gap: SPACING.xxs, marginBottom: -SPACING.xs },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  titleTexts: { flex: 1, gap: SPACING.xxs },
   sentence: { marginTop: SPACING.xxs },
 });
