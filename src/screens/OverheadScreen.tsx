@@ -1,3 +1,5 @@
+import Square from "lucide-react-native/icons/square";
+import SquareCheck from "lucide-react-native/icons/square-check";
 import { useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
@@ -39,6 +41,7 @@ export default function OverheadScreen(): ReactElement {
       accessory={
         <Chip
           role="checkbox"
+          icon={isAirborneOnly ? SquareCheck : Square}
           label="Airborne only"
           isSelected={isAirborneOnly}
           onPress={() => setIsAirborneOnly(!isAirborneOnly)}

@@ -30,6 +30,7 @@ import AircraftCredit from "./AircraftCredit";
 import AircraftFields from "./AircraftFields";
 import AircraftNotice from "./AircraftNotice";
 import AircraftSentence from "./AircraftSentence";
+import AircraftTile from "./AircraftTile";
 import AltitudeGraph from "./AltitudeGraph";
 import { TREND_ICONS, TREND_LABELS } from "./trendIcons";
 
@@ -79,6 +80,7 @@ export default function AircraftSheet({ hex }: AircraftSheetProps): ReactElement
           {isSignalLost ? <SignalLostBadge /> : <StatusBadge aircraft={aircraft} />}
         </>
       }
+      icon={<AircraftTile aircraft={aircraft} />}
       title={getAircraftName(aircraft)}
       subtitle={subtitle || undefined}
       sentence={

@@ -67,6 +67,8 @@ function AltitudeCurve({ points }: Pick<AltitudeProfile, "points">): ReactElemen
     y: top + y * (GRAPH_HEIGHT - top - bottom),
   }));
   const line = formatLinePath(scaledPoints);
+  const heights = scaledPoints.map(({ y }) => y);
+  const rangeLines = `M0 ${Math.min(...heights)}H${width}M0 ${Math.max(...heights)}H${width}`;
   const latest = scaledPoints[scaledPoints.length - 1];
 
   return (
@@ -80,8 +82,9 @@ function AltitudeCurve({ points }: Pick<AltitudeProfile, "points">): ReactElemen
             </LinearGradient>
           </Defs>
           <Path
-            d={`M0 ${top}H${width}M0 ${GRAPH_HEIGHT - bottom}H${width}`}
-            stroke={theme.border}
+            d={rangeLines}
+            stroke={theme.mutedForeground}
+            strokeOpacity={0.35}
             strokeDasharray="3 4"
           />
           <Path d={`${line}V${GRAPH_HEIGHT}H0Z`} fill={`url(#${gradientId})`} />

@@ -6,18 +6,16 @@ import { useSetting, useStore } from "../../hooks/useStore";
 import { useTheme } from "../../hooks/useTheme";
 import { getAircraftName } from "../../lib/aircraft/names";
 import { formatAltitude, formatDistance, MISSING_VALUE } from "../../lib/format/quantities";
-import { getAircraftColor } from "../../lib/mapLayers/aircraftColor";
 import { getTypeName, getVerticalTrend } from "../../lib/sky/aircraftDetails";
 import { describeClosestApproach, describeDirection } from "../../lib/sky/sentences";
 import type { Aircraft } from "../../models/aircraft";
 import type { UserPosition } from "../../models/geo";
-import { SKY_COLORS } from "../../theme/colors";
-import { RADII, SPACING } from "../../theme/layout";
+import { SPACING } from "../../theme/layout";
 import Card from "../ui/Card";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import AircraftBadges from "./AircraftBadges";
-import SilhouetteIcon from "./SilhouetteIcon";
+import AircraftTile from "./AircraftTile";
 import { TREND_ICONS } from "./trendIcons";
 
 interface OverheadListRowProps {
@@ -57,13 +55,7 @@ export default memo(function OverheadListRow({
       observer={observer}
       summary={summaryParts.filter(Boolean).join(", ")}
       onPress={onPress}
-      icon={
-        <SilhouetteIcon
-          silhouette={aircraft.silhouette}
-          color={getAircraftColor(aircraft)}
-          size={30}
-        />
-      }
+      icon={<AircraftTile aircraft={aircraft} />}
     >
       <View style={styles.line}>
         <View style={styles.name}>
@@ -75,7 +67,12 @@ export default memo(function OverheadListRow({
         </Text>
       </View>
       <View style={styles.line}>
-        <Text variant="secondary" tone="mutedForeground" numberOfLines={1} style={styles.type}>
+        <Text
+          variant="secondary"
+          tone="mutedForeground"
+          numberOfLines={1}
+          style={styles.flexibleText}
+        >
           {typeName ?? MISSING_VALUE}
         </Text>
         {TrendIcon && <TrendIcon color={theme.mutedForeground} size={14} strokeWidth={2.5} />}
@@ -116,7 +113,7 @@ function SightingButton({
     >
       <Card style={aircraft.isEmergency && { borderColor: theme.danger }}>
         <View style={styles.main}>
-          <View style={styles.iconTile}>{icon}</View>
+          {icon}
           <View style={styles.texts}>
             {children}
             <Text isTabular variant="label">
@@ -127,7 +124,7 @@ function SightingButton({
         {approach !== undefined && (
           <View style={[styles.approach, { borderColor: theme.border }]}>
             <Timer color={theme.accent} size={14} strokeWidth={2.5} />
-            <Text isTabular variant="label" tone="accent" style={styles.type}>
+            <Text isTabular variant="label" tone="accent" style={styles.flexibleText}>
               {approach}
             </Text>
           </View>
@@ -146,18 +143,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: 10,
   },
-  iconTile: {
-    width: 46,
-    height: 46,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADII.tile,
-    backgroundColor: SKY_COLORS.midSky,
-  },
   texts: { flex: 1 },
   line: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   name: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
-  type: { flex: 1 },
+  flexibleText: { flex: 1 },
   approach: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,5 +1,4 @@
 import Satellite from "lucide-react-native/icons/satellite";
-import Sparkle from "lucide-react-native/icons/sparkle";
 import { useMemo } from "react";
 
 import { useShowAircraft } from "../../hooks/useShowAircraft";
@@ -19,9 +18,7 @@ import type { SkyMarker } from "../sky/SkyPlot";
 import SilhouetteIcon from "./SilhouetteIcon";
 
 const STATION_ICON = <Satellite color={SPACECRAFT_COLORS.station} size={20} />;
-const BRIGHT_ICON = (
-  <Sparkle color={SPACECRAFT_COLORS.bright} fill={SPACECRAFT_COLORS.bright} size={11} />
-);
+const BRIGHT_ICON = <Satellite color={SPACECRAFT_COLORS.bright} size={13} opacity={0.75} />;
 
 function describeMarker(name: string, lookAngles: LookAngles): string {
   return `Sky plot: ${name}. ${describeLookAngles(lookAngles)}`;

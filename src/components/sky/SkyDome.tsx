@@ -33,7 +33,12 @@ export default memo(function SkyDome({ size, horizonRadius }: SkyDomeProps): Rea
   const tickRadius = (radius + horizonRadius - TICK_LENGTH) / 2;
   const innerRingRadius = getElevationRadius(Math.max(...RING_ELEVATIONS_DEG), horizonRadius);
   return (
-    <Svg viewBox={`${-radius} ${-radius} ${size} ${size}`} style={StyleSheet.absoluteFill}>
+    <Svg
+      width={size}
+      height={size}
+      viewBox={`${-radius} ${-radius} ${size} ${size}`}
+      style={StyleSheet.absoluteFill}
+    >
       <Defs>
         <RadialGradient id={gradientId}>
           <Stop offset={0} stopColor={SKY_COLORS.zenith} />

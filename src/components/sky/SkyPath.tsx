@@ -29,7 +29,12 @@ export default memo(function SkyPath({
   const line = formatLinePath(points);
   const arrowAngle = Math.atan2(setPoint.y - beforeSetPoint.y, setPoint.x - beforeSetPoint.x);
   return (
-    <Svg viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`} style={StyleSheet.absoluteFill}>
+    <Svg
+      width={size}
+      height={size}
+      viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}
+      style={StyleSheet.absoluteFill}
+    >
       <G fill="none" stroke={SKY_COLORS.line} strokeLinecap="round" strokeLinejoin="round">
         <Path d={line} strokeWidth={9} strokeOpacity={0.16} />
         <Path d={line} strokeWidth={2.5} />

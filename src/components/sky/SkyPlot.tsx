@@ -2,7 +2,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { getCompassPoint } from "../../lib/format/directions";
-import { layOutMarkers, MARKER_LABEL_HEIGHT, type Box } from "../../lib/sky/markerLayout";
+import {
+  isCoveredByMarker,
+  layOutMarkers,
+  MARKER_LABEL_HEIGHT,
+  type Box,
+} from "../../lib/sky/markerLayout";
 import { getPolarPoint, projectLookAngles } from "../../lib/sky/plotGeometry";
 import type { LookAngles } from "../../models/geo";
 import { applyOpacity, SKY_COLORS } from "../../theme/colors";
@@ -14,7 +19,7 @@ import SkyPath from "./SkyPath";
 
 export type { SkyMarker };
 
-const BEZEL_WIDTH = 20;
+const BEZEL_WIDTH = 23;
 const COMPASS_BEARINGS_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
 const SCALE_LABEL_SIZE = { width: 24, height: MARKER_LABEL_HEIGHT };
 const SCALE_LABEL_COLOR = applyOpacity(SKY_COLORS.line, 0.8);
@@ -50,19 +55,22 @@ export default function SkyPlot({
   rotationDeg = 0,
 }: SkyPlotProps): ReactElement {
   const horizonRadius = size / 2 - BEZEL_WIDTH;
-  const ringLabels = listRingLabels(horizonRadius);
   // Labels stay upright, so their collisions depend on the rotated positions.
+  const rotatedMarkers = markers.map(({ lookAngles, label }) => ({
+    ...projectLookAngles(lookAngles, horizonRadius, rotationDeg),
+    label,
+  }));
+  const ringLabels = listRingLabels(horizonRadius).filter(
+    ({ box }) => !isCoveredByMarker(box, rotatedMarkers),
+  );
   const layouts = layOutMarkers(
-    markers.map(({ lookAngles, label }) => ({
-      ...projectLookAngles(lookAngles, horizonRadius, rotationDeg),
-      label,
-    })),
-    horizonRadius + 2,
+    rotatedMarkers,
+    horizonRadius,
     ringLabels.map(({ box }) => box),
   );
 
   return (
-    <View style={{ width: size, height: size }}>
+    <View style={[styles.plot, { width: size, height: size }]}>
       <RotatedView angleDeg={-rotationDeg} style={styles.layer}>
         <SkyDome size={size} horizonRadius={horizonRadius} />
         {path && <SkyPath size={size} horizonRadius={horizonRadius} path={path} />}
@@ -119,6 +127,8 @@ function CompassLabel({ bearingDeg, radius, rotationDeg }: CompassLabelProps): R
 }
 
 const styles = StyleSheet.create({
+  // Unclipped, the corners of a rotated layer would take the touches of neighbouring controls.
+  plot: { overflow: "hidden" },
   layer: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
   compassLabel: { position: "absolute", ...SCALE_LABEL_SIZE },
 });

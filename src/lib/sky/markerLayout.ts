@@ -32,6 +32,14 @@ function areOverlapping(first: Box, second: Box): boolean {
   );
 }
 
+function getIconBox({ x, y }: PlotPoint): Box {
+  return { x, y, width: MARKER_ICON_SIZE, height: MARKER_ICON_SIZE };
+}
+
+export function isCoveredByMarker(box: Box, markers: readonly PlotPoint[]): boolean {
+  return markers.some((marker) => areOverlapping(box, getIconBox(marker)));
+}
+
 function isInsideCircle({ x, y, width, height }: Box, radius: number): boolean {
   return Math.hypot(Math.abs(x) + width / 2, Math.abs(y) + height / 2) <= radius;
 }
@@ -66,10 +74,7 @@ export function layOutMarkers(
     if (hasRoom) iconMarkers.push(marker);
   }
 
-  const occupiedBoxes = [
-    ...obstacles,
-    ...iconMarkers.map(({ x, y }) => ({ x, y, width: MARKER_ICON_SIZE, height: MARKER_ICON_SIZE })),
-  ];
+  const occupiedBoxes = [...obstacles, ...iconMarkers.map(getIconBox)];
 
   function reserveLabelBox({ x, y, label }: MarkerInput): Box | undefined {
     for (const candidate of label ? listLabelCandidates(label) : []) {
