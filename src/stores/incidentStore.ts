@@ -1,13 +1,14 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { Dismissals } from "../lib/incidents/danger";
 import type { FeedId, FeedStatus, Incident } from "../models/incident";
 
 export interface SelectedIncident {
   /** The id in the selection. It differs from `incident.id` after a merge or a re-issue. */
   requestedId: string;
   incident: Incident;
-  /** False when `incident` is the last known copy of one that its feed no longer lists. */
-  isListed: boolean;
+  /** True when `incident` is the last known copy of one that its feed has since removed. */
+  isNoLongerListed: boolean;
 }
 
 export interface IncidentState {
@@ -23,6 +24,8 @@ export interface IncidentState {
   visibleIncidents: readonly Incident[];
   /** Undefined when the selection is not an incident, or is one of which no copy is known. */
   selectedIncident: SelectedIncident | undefined;
+  /** The danger banners dismissed since launch, by `notificationKey`. */
+  dismissals: Dismissals;
 }
 
 export function createIncidentStore(): StoreApi<IncidentState> {
@@ -33,5 +36,6 @@ export function createIncidentStore(): StoreApi<IncidentState> {
     activeFeedIds: [],
     visibleIncidents: [],
     selectedIncident: undefined,
+    dismissals: {},
   }));
 }

@@ -14,12 +14,12 @@ const REGIONAL_ZOOM = 7;
 const TERRAIN_ZOOM = 14;
 const TERRAIN_PITCH_DEG = 65;
 
-/** Returns a top-down camera that shows the whole area of `incident`, or its surroundings. */
+/** Returns a camera that shows the whole area of `incident`, or its surroundings. */
 export function getIncidentCamera(incident: Incident): CameraTarget {
   const { bounds, lat, lon } = incident;
   if (!bounds) {
     const zoom = REGIONAL_CATEGORIES.includes(incident.category) ? REGIONAL_ZOOM : MAX_ZOOM;
-    return { center: { lat, lon }, zoom, pitchDeg: 0 };
+    return { center: { lat, lon }, zoom };
   }
   const [west, south, , north] = bounds;
   const widthDeg = getLongitudeSpanDeg(bounds);
@@ -27,7 +27,7 @@ export function getIncidentCamera(incident: Incident): CameraTarget {
   const mercatorHeightDeg = (north - south) / Math.cos(center.lat * RADIANS_PER_DEGREE);
   const worldFraction = Math.max(widthDeg, mercatorHeightDeg) / 360;
   const zoom = Math.log2(FRAME_SIZE / (WORLD_SIZE_AT_ZOOM_0 * worldFraction));
-  return { center, zoom: Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom)), pitchDeg: 0 };
+  return { center, zoom: Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom)) };
 }
 
 /** Returns a close, tilted camera on the marker of `incident`. */
