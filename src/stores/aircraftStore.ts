@@ -15,15 +15,23 @@ export interface AircraftState {
   unpositionedCount: number;
   /** The trail of the selected aircraft, oldest first. */
   selectedTrail: readonly TrailPoint[];
+  /** Announced aircraft that still squawk the code and whose banner is not dismissed. */
+  announcedEmergencies: readonly Aircraft[];
+  dismissEmergency: (hex: string) => void;
 }
 
 export function createAircraftStore(): StoreApi<AircraftState> {
-  return createStore<AircraftState>(() => ({
+  return createStore<AircraftState>((set, get) => ({
     aircraft: [],
     lastSuccessAt: undefined,
     lastError: undefined,
     limitedCoverage: undefined,
     unpositionedCount: 0,
     selectedTrail: [],
+    announcedEmergencies: [],
+    dismissEmergency: (hex) => {
+      const remaining = get().announcedEmergencies.filter((aircraft) => aircraft.hex !== hex);
+      set({ announcedEmergencies: remaining });
+    },
   }));
 }

@@ -18,6 +18,6 @@ export function getLiveStatus(input: LiveStatusInput): LiveStatus {
   if (!isOnline) return "offline";
   if (!isLayerOn) return "off";
   if (lastSuccessAt === undefined) return lastError === undefined ? "connecting" : "delayed";
-  const ageSeconds = Math.floor((nowMs - lastSuccessAt) / SECOND_MS);
+  const ageSeconds = Math.floor(Math.abs(nowMs - lastSuccessAt) / SECOND_MS);
   return ageSeconds > DELAYED_AFTER_SECONDS ? "delayed" : "live";
 }

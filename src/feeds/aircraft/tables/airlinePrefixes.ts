@@ -1,0 +1,1 @@
+export const AIRLINE_ROWS = `QFA Qantas|VOZ Virgin Australia|JST Jetstar`;

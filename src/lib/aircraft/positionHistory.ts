@@ -1,0 +1,52 @@
+import type { Aircraft, TrailPoint } from "../../models/aircraft";
+import { MINUTE_MS, type Timestamp } from "../../models/time";
+
+/** After a longer gap the path in between is unknown, so a new trail starts. */
+const MAX_GAP_MS = 3 * MINUTE_MS;
+const MAX_POINT_COUNT = 100;
+const MAX_SELECTED_POINT_COUNT = 720;
+
+export interface PositionHistory {
+  /** Appends each position, and forgets the aircraft that have been absent beyond the gap. */
+  record(aircraft: readonly Aircraft[], nowMs: Timestamp, selectedHex?: string): void;
+  /** Returns a copy of the trail of `hex`, oldest first. */
+  getTrail(hex: string): TrailPoint[];
+}
+
+/** Drops every second point of the older half, so that the trail keeps its start and its turns. */
+function downsampleTrail(trail: readonly TrailPoint[]): TrailPoint[] {
+  return trail.filter((_point, index) => index % 2 === 0 || index > trail.length / 2);
+}
+
+export function createPositionHistory(): PositionHistory {
+  const trails = new Map<string, TrailPoint[]>();
+
+  function appendPosition(aircraft: Aircraft, maxPointCount: number): void {
+    const { hex, lat, lon, altitudeFt, seenAt } = aircraft;
+    const point = { lat, lon, altitudeFt, seenAt };
+    const trail = trails.get(hex);
+    const lastPoint = trail?.[trail.length - 1];
+    if (!trail || !lastPoint || Math.abs(seenAt - lastPoint.seenAt) > MAX_GAP_MS) {
+      trails.set(hex, [point]);
+    } else if (seenAt > lastPoint.seenAt) {
+      trail.push(point);
+      if (trail.length > maxPointCount) trails.set(hex, downsampleTrail(trail));
+    }
+  }
+
+  return {
+    record(aircraft, nowMs, selectedHex) {
+      aircraft.forEach((record) =>
+        appendPosition(
+          record,
+          record.hex === selectedHex ? MAX_SELECTED_POINT_COUNT : MAX_POINT_COUNT,
+        ),
+      );
+      trails.forEach((trail, hex) => {
+        const lastSeenAt = trail[trail.length - 1]?.seenAt ?? 0;
+        if (Math.abs(nowMs - lastSeenAt) > MAX_GAP_MS && hex !== selectedHex) trails.delete(hex);
+      });
+    },
+    getTrail: (hex) => trails.get(hex)?.slice() ?? [],
+  };
+}
