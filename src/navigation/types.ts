@@ -3,7 +3,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 export type TabParamList = {
   Map: undefined;
   Overhead: undefined;
-  Incidents: { scope?: "near-me" } | undefined;
+  Incidents: { scope?: "near-me" | "in-view" | "worldwide" } | undefined;
   Space: undefined;
   Settings: undefined;
 };

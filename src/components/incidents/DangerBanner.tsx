@@ -1,6 +1,40 @@
-// SKELETON
-import type { ReactElement } from "react";
+import { useMemo, type ReactElement } from "react";
 
+import { useRuntime } from "../../hooks/useRuntime";
+import { useShowIncident } from "../../hooks/useShowIncident";
+import { useSetting, useStore } from "../../hooks/useStore";
+import { formatProximity } from "../../lib/format/incidents";
+import { addDismissal, isDismissed, listDangers } from "../../lib/incidents/danger";
+import { SEVERITY_COLORS } from "../../theme/colors";
+import MapBanner from "../map/MapBanner";
+import { CATEGORY_ICONS } from "./categoryIcons";
+
+/** Shows the most severe nearby incident that has not been dismissed, whatever its layer. */
 export default function DangerBanner(): ReactElement | null {
-  return null;
+  const { stores } = useRuntime();
+  const incidentsByFeed = useStore("incidents", (state) => state.incidentsByFeed);
+  const dismissals = useStore("incidents", (state) => state.dismissals);
+  const position = useStore("location", (state) => state.position);
+  const units = useSetting("units");
+  const showIncident = useShowIncident();
+  const dangers = useMemo(
+    () => (position ? listDangers(Object.values(incidentsByFeed).flat(), position) : []),
+    [incidentsByFeed, position],
+  );
+
+  const danger = dangers.find((row) => !isDismissed(row, dismissals));
+  if (!danger || danger.incident.severity === "info") return null;
+  const { incident } = danger;
+  const distanceText = danger.isInside ? "You are inside" : formatProximity(danger, units);
+  return (
+    <MapBanner
+      key={incident.notificationKey}
+      icon={CATEGORY_ICONS[incident.category]}
+      title={`${incident.levelLabel} · ${distanceText}`}
+      message={incident.title}
+      colors={SEVERITY_COLORS[danger.incident.severity]}
+      onPress={() => showIncident(incident)}
+      onDismiss={() => stores.incidents.setState({ dismissals: addDismissal(dismissals, danger) })}
+    />
+  );
 }

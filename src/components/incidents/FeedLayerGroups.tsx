@@ -1,6 +1,41 @@
-// SKELETON
 import type { ReactElement } from "react";
 
-export default function FeedLayerGroups(): ReactElement | null {
-  return null;
+import { INCIDENT_FEEDS } from "../../feeds/incidents/registry";
+import { useFeedFacts } from "../../hooks/useFeedFacts";
+import { useStore } from "../../hooks/useStore";
+import { FEED_IDS, type FeedId } from "../../models/incident";
+import RowGroup from "../ui/RowGroup";
+import SwitchRow from "../ui/SwitchRow";
+import { describeFeed } from "./feedTexts";
+
+const GROUP_NAMES = [...new Set(FEED_IDS.map((feedId) => INCIDENT_FEEDS[feedId].group))];
+
+/** The Layers sheet's switch for each incident feed, grouped by region. */
+export default function FeedLayerGroups(): ReactElement {
+  return (
+    <>
+      {GROUP_NAMES.map((groupName) => (
+        <RowGroup key={groupName} title={`Incidents · ${groupName}`}>
+          {FEED_IDS.filter((feedId) => INCIDENT_FEEDS[feedId].group === groupName).map((feedId) => (
+            <FeedSwitchRow key={feedId} feedId={feedId} />
+          ))}
+        </RowGroup>
+      ))}
+    </>
+  );
+}
+
+function FeedSwitchRow({ feedId }: { feedId: FeedId }): ReactElement {
+  const setLayer = useStore("settings", (state) => state.setLayer);
+  const facts = useFeedFacts(feedId);
+  const { text, tone } = describeFeed(facts);
+  return (
+    <SwitchRow
+      title={INCIDENT_FEEDS[feedId].shortName}
+      subtitle={text}
+      subtitleTone={tone}
+      isOn={facts.isLayerOn}
+      onChange={(isOn) => setLayer(feedId, isOn)}
+    />
+  );
 }

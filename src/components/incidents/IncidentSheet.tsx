@@ -1,10 +1,71 @@
-// SKELETON
-import type { ReactElement } from "react";
+import Archive from "lucide-react-native/icons/archive";
+import LocateOff from "lucide-react-native/icons/locate-off";
+import { useMemo, type ReactElement } from "react";
+
+import { useLocationAction } from "../../hooks/useLocationAction";
+import { useSetting, useStore } from "../../hooks/useStore";
+import { describeProximity } from "../../lib/format/incidents";
+import { parseFeedId } from "../../lib/incidents/identity";
+import { getIncidentProximity } from "../../lib/incidents/proximity";
+import Badge from "../ui/Badge";
+import DetailSheet from "../ui/DetailSheet";
+import Notice from "../ui/Notice";
+import { CATEGORY_ICONS, CATEGORY_LABELS } from "./categoryIcons";
+import { joinSourceNames } from "./feedTexts";
+import IncidentActions from "./IncidentActions";
+import IncidentDetails from "./IncidentDetails";
+import IncidentNotices from "./IncidentNotices";
+import SeverityBadge from "./SeverityBadge";
+import UnknownIncidentSheet from "./UnknownIncidentSheet";
 
 interface IncidentSheetProps {
   incidentId: string;
 }
 
-export default function IncidentSheet(_props: IncidentSheetProps): ReactElement | null {
-  return null;
+export default function IncidentSheet({ incidentId }: IncidentSheetProps): ReactElement | null {
+  const selected = useStore("incidents", (state) => state.selectedIncident);
+  const position = useStore("location", (state) => state.position);
+  const units = useSetting("units");
+  const locationAction = useLocationAction();
+  const proximity = useMemo(
+    () => selected && position && getIncidentProximity(selected.incident, position),
+    [selected, position],
+  );
+
+  if (!selected) {
+    const feedId = parseFeedId(incidentId);
+    return feedId ? <UnknownIncidentSheet feedId={feedId} /> : null;
+  }
+  const { incident, isNoLongerListed } = selected;
+  return (
+    <DetailSheet
+      badges={
+        isNoLongerListed ? (
+          <Badge icon={Archive} label="No longer listed" />
+        ) : (
+          <>
+            <SeverityBadge incident={incident} />
+            <Badge
+              icon={CATEGORY_ICONS[incident.category]}
+              label={CATEGORY_LABELS[incident.category]}
+            />
+          </>
+        )
+      }
+      title={incident.title}
+      subtitle={joinSourceNames(incident)}
+      sentence={proximity && describeProximity(proximity, units)}
+      actions={<IncidentActions incident={incident} />}
+    >
+      <IncidentNotices feedId={incident.feedId} isNoLongerListed={isNoLongerListed} />
+      {!position && (
+        <Notice
+          icon={LocateOff}
+          text="Skyvane needs your location to show how far away this is."
+          action={locationAction}
+        />
+      )}
+      <IncidentDetails incident={incident} />
+    </DetailSheet>
+  );
 }
