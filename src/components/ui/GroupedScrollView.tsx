@@ -15,6 +15,8 @@ export default function GroupedScrollView({ children }: GroupedScrollViewProps):
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
+      // Otherwise this view takes the first tap inside a descendant dialog to dismiss the keyboard.
+      keyboardShouldPersistTaps="handled"
       style={{ backgroundColor: theme.groupedBackground }}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xxl }]}
     >
