@@ -73,6 +73,15 @@ const WESTBOUND_AIRWAY: Waypoint[] = [
   [-34.3, 153.0, 38_000, 440],
   [-33.5, 149.3, 38_000, 440],
 ];
+const SOUTHBOUND_AIRWAY: Waypoint[] = [
+  [-32.4, 151.9, 36_000, 450],
+  [-35.3, 150.5, 36_000, 450],
+];
+const REGIONAL_DEPARTURE: Waypoint[] = [
+  ...TAKEOFF_16R,
+  [-34.0, 151.36, 6_000, 220],
+  [-33.0, 151.7, 18_000, 280],
+];
 const COASTAL_ROUTE: Waypoint[] = [
   [-33.55, 151.37, 1_500, 105],
   [-33.83, 151.31, 500, 100],
@@ -155,6 +164,16 @@ export const SYDNEY_FLIGHTS: readonly Flight[] = [
     "7c25a9 HPR VH-HPR SR22": 0.3,
     "7c5c30 SWB VH-SWB C208": 0.08,
     "7c3412 KXW VH-KXW C182": 0.66,
+  }),
+  ...createRouteFlights(SOUTHBOUND_AIRWAY, {
+    "7c6d27 VOZ1218 VH-VUZ B738": 0.38,
+    "7c6ce0 JST567 VH-VWU A321": 0.6,
+    "78a1c4 CES737 B-32CP A359": 0.15,
+  }),
+  ...createRouteFlights(REGIONAL_DEPARTURE, {
+    "7c80e8 RXA6954 VH-ZRC SF34": 0.3,
+    "7c3924 QLK108D VH-LQG DH8D": 0.62,
+    "7c1c9e FD214 VH-FVE PC12": 0.8,
   }),
   ...createRouteFlights(BANKSTOWN_DEPARTURE, {
     "7c7c58 YTF VH-YTF DA40": 0.14,

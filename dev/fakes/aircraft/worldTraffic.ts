@@ -6,7 +6,7 @@ import { parseMilitaryIdentity } from "./sydneyTraffic";
 
 const CELL_SIZE_DEG = 4;
 const CELL_COLUMN_COUNT = 360 / CELL_SIZE_DEG;
-const FLIGHTS_PER_CELL = 32;
+const FLIGHTS_PER_CELL = 96;
 // Generated addresses start above every address of the named flights.
 const CELL_HEX_BASE = 0xf00000;
 const HIGH_LOAD_HEX_BASE = 0xf80000;

@@ -1,5 +1,5 @@
 import { SILHOUETTES, type Silhouette } from "../../models/aircraft";
-import { AIRLINE_ROWS } from "./tables/airlinePrefixes";
+import { AIRLINE_ROWS, MILITARY_OPERATOR_ROWS } from "./tables/airlinePrefixes";
 import { TYPE_ROWS_BY_SILHOUETTE } from "./tables/typeDesignators";
 
 export interface AircraftType {
@@ -26,11 +26,15 @@ function createTypeTable(): Map<string, Required<AircraftType>> {
   return table;
 }
 
+function createOperatorTable(rows: string): ReadonlyMap<string, string> {
+  return new Map(rows.trim().split(/[|\n]/).map(splitAtFirstSpace));
+}
+
 export const TYPE_BY_DESIGNATOR: ReadonlyMap<string, Required<AircraftType>> = createTypeTable();
 
-export const AIRLINE_BY_PREFIX: ReadonlyMap<string, string> = new Map(
-  AIRLINE_ROWS.trim().split(/[|\n]/).map(splitAtFirstSpace),
-);
+const MILITARY_OPERATOR_BY_PREFIX = createOperatorTable(MILITARY_OPERATOR_ROWS);
+
+export const OPERATOR_BY_PREFIX = createOperatorTable(AIRLINE_ROWS + MILITARY_OPERATOR_ROWS);
 
 // Longest first, so that "Airbus Helicopters" matches before "Airbus".
 const MANUFACTURERS = [
@@ -50,10 +54,13 @@ export function parseTypeDescription(description: string): AircraftType {
   return model === "" ? { model: description } : { manufacturer, model };
 }
 
-/** Returns the operator of a callsign that is a three-letter prefix followed by a digit. */
-export function findAirline(callsign: string): string | undefined {
+/**
+ * Returns the operator of a callsign that is a three-letter prefix followed by a digit.
+ * A military aircraft never matches an airline: the tactical callsign RAM21 is not Royal Air Maroc.
+ */
+export function findOperator(callsign: string, isMilitary: boolean): string | undefined {
   const fourthCharacter = callsign.charAt(3);
-  return fourthCharacter >= "0" && fourthCharacter <= "9"
-    ? AIRLINE_BY_PREFIX.get(callsign.slice(0, 3))
-    : undefined;
+  if (fourthCharacter < "0" || fourthCharacter > "9") return undefined;
+  const table = isMilitary ? MILITARY_OPERATOR_BY_PREFIX : OPERATOR_BY_PREFIX;
+  return table.get(callsign.slice(0, 3));
 }

@@ -4,7 +4,7 @@ import { isValidCoordinate } from "../../lib/geo/sphere";
 import type { Aircraft, Silhouette } from "../../models/aircraft";
 import { SECOND_MS, type Timestamp } from "../../models/time";
 import {
-  findAirline,
+  findOperator,
   parseTypeDescription,
   TYPE_BY_DESIGNATOR,
   type AircraftType,
@@ -84,8 +84,9 @@ export function parseAircraftRecord(
   if (typeof lat !== "number" || typeof lon !== "number") return "malformed";
   if (!isValidCoordinate({ lat, lon })) return "malformed";
 
+  const isMilitary = ((readNumber(record.dbFlags) ?? 0) & MILITARY_FLAG) !== 0;
   const callsign = readCallsign(record.flight);
-  const airline = callsign === undefined ? undefined : findAirline(callsign);
+  const operator = callsign === undefined ? undefined : findOperator(callsign, isMilitary);
   const typeCode = readText(record.t);
   const type = readType(typeCode, record);
   const squawk =
@@ -101,11 +102,11 @@ export function parseAircraftRecord(
     typeCode,
     manufacturer: type?.manufacturer,
     model: type?.model,
-    operator: airline ?? readOwner(record.ownOp),
+    operator: operator ?? readOwner(record.ownOp),
     silhouette:
       type?.silhouette ??
       SILHOUETTE_BY_CATEGORY.get(record.category) ??
-      (airline === undefined ? "light" : "narrow-body"),
+      (operator === undefined ? "light" : "narrow-body"),
     lat,
     lon,
     altitudeFt: record.alt_baro === "ground" ? "ground" : readNumber(record.alt_baro),
@@ -114,7 +115,7 @@ export function parseAircraftRecord(
     headingDeg:
       readNumber(record.track) ?? readNumber(record.true_heading) ?? readNumber(record.calc_track),
     squawk,
-    isMilitary: ((readNumber(record.dbFlags) ?? 0) & MILITARY_FLAG) !== 0,
+    isMilitary,
     isEmergency: getSquawkMeaning(squawk) !== undefined,
     seenAt: Math.round(generatedAt - positionAgeSeconds * SECOND_MS),
   };
