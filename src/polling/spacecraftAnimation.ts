@@ -10,9 +10,10 @@ import { SECOND_MS, type Timestamp } from "../models/time";
 import type { Stores } from "../stores/stores";
 import type { PollingTask } from "./scheduler";
 
-/** The most features that one update hands to the map: markers and track lines together. */
+/** The most features that one update hands to the map: markers, labels and lines together. */
 const MAX_FEATURE_COUNT = 700;
-const FEATURES_PER_TRACK = 2;
+// A spacecraft with a ground track has two lines and a label.
+const FEATURES_PER_TRACK = 3;
 const TRACK_INTERVAL_MS = 15 * SECOND_MS;
 // After a longer pause, renewing the expired keyframes in one update would drop frames.
 const MAX_KEYFRAME_PAUSE_MS = 10 * SECOND_MS;

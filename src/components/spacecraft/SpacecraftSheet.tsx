@@ -1,10 +1,142 @@
-// SKELETON
-import type { ReactElement } from "react";
+import Crosshair from "lucide-react-native/icons/crosshair";
+import LocateOff from "lucide-react-native/icons/locate-off";
+import Satellite from "lucide-react-native/icons/satellite";
+import { useMemo, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { useLocationAction } from "../../hooks/useLocationAction";
+import { useObserver } from "../../hooks/useObserver";
+import { useStore } from "../../hooks/useStore";
+import { useUpcomingPasses } from "../../hooks/useUpcomingPasses";
+import { describeNextPass } from "../../lib/format/passes";
+import { SPACECRAFT_GROUP_LABELS } from "../../lib/format/spacecraft";
+import { findSpacecraft } from "../../lib/orbit/catalog";
+import { getPosition } from "../../lib/orbit/propagation";
+import type { Spacecraft } from "../../models/spacecraft";
+import ActionButton from "../ui/ActionButton";
+import Badge from "../ui/Badge";
+import Button from "../ui/Button";
+import DetailSheet from "../ui/DetailSheet";
+import Notice from "../ui/Notice";
+import SkeletonList from "../ui/SkeletonList";
+import OutdatedElementsNotice from "./OutdatedElementsNotice";
+import ReminderButton from "./ReminderButton";
+import SpacecraftFields from "./SpacecraftFields";
+import SpacecraftPassSection from "./SpacecraftPassSection";
+import SpacecraftStats from "./SpacecraftStats";
+import VisibilityBadge from "./VisibilityBadge";
 
 interface SpacecraftSheetProps {
   noradId: number;
 }
 
-export default function SpacecraftSheet(_props: SpacecraftSheetProps): ReactElement | null {
-  return null;
+export default function SpacecraftSheet({ noradId }: SpacecraftSheetProps): ReactElement {
+  const catalog = useStore("spacecraft", (state) => state.catalog);
+  const spacecraft = useMemo(() => findSpacecraft(catalog, noradId), [catalog, noradId]);
+  return spacecraft ? <LoadedSheet spacecraft={spacecraft} /> : <MissingSheet noradId={noradId} />;
 }
+
+function LoadedSheet({ spacecraft }: { spacecraft: Spacecraft }): ReactElement {
+  const spacecraftList = useMemo(() => [spacecraft], [spacecraft]);
+  const observer = useObserver();
+  const locationAction = useLocationAction();
+  const { passes, nowMs } = useUpcomingPasses(spacecraftList, observer);
+  const station = useStore("spacecraft", ({ coreCatalog }) =>
+    findSpacecraft(coreCatalog, spacecraft.dockedToId),
+  );
+  const isFollowing = useStore("selection", (state) => state.isFollowing);
+  const setFollowing = useStore("selection", (state) => state.setFollowing);
+  const isInOrbit = useMemo(
+    () => getPosition(spacecraft, nowMs) !== undefined,
+    [spacecraft, nowMs],
+  );
+  const [nextPass] = passes;
+  const visiblePass = passes.find(({ visibility }) => visibility === "visible");
+
+  const followProps = {
+    icon: Crosshair,
+    isDisabled: !isInOrbit,
+    onPress: () => setFollowing(!isFollowing),
+  };
+  const actions = nextPass ? (
+    <>
+      <ReminderButton spacecraftName={spacecraft.name} pass={nextPass} nowMs={nowMs} />
+      <ActionButton {...followProps} label="Follow" isActive={isFollowing} />
+    </>
+  ) : (
+    <Button
+      {...followProps}
+      label={isFollowing ? "Stop following" : "Follow"}
+      variant={isFollowing ? "secondary" : "primary"}
+      style={styles.onlyAction}
+    />
+  );
+
+  return (
+    <DetailSheet
+      badges={
+        <>
+          <Badge icon={Satellite} label={SPACECRAFT_GROUP_LABELS[spacecraft.group]} />
+          {nextPass && <VisibilityBadge visibility={nextPass.visibility} />}
+        </>
+      }
+      title={spacecraft.name}
+      subtitle={station ? `Docked to ${station.name}` : spacecraft.fullName}
+      sentence={observer && isInOrbit ? describeNextPass(nextPass, nowMs) : undefined}
+      actions={actions}
+    >
+      {!isInOrbit && (
+        <Notice
+          icon={Satellite}
+          tone="caution"
+          text="This object has no valid position. It has probably re-entered."
+        />
+      )}
+      <OutdatedElementsNotice spacecraftList={spacecraftList} />
+      <SpacecraftStats spacecraft={spacecraft} />
+      {!observer && (
+        <Notice
+          icon={LocateOff}
+          text="Skyvane needs your location to find the next pass."
+          action={locationAction}
+        />
+      )}
+      {observer && nextPass && (
+        <SpacecraftPassSection
+          spacecraft={spacecraft}
+          observer={observer}
+          pass={nextPass}
+          laterVisiblePass={visiblePass === nextPass ? undefined : visiblePass}
+          nowMs={nowMs}
+        />
+      )}
+      <SpacecraftFields spacecraft={spacecraft} nowMs={nowMs} />
+    </DetailSheet>
+  );
+}
+
+function MissingSheet({ noradId }: SpacecraftSheetProps): ReactElement {
+  const isStarlinkOn = useStore("settings", (state) => state.settings.layers.starlink);
+  const isLoading = useStore("spacecraft", ({ groupStatuses }) =>
+    Object.entries(groupStatuses).some(
+      ([group, { phase }]) => phase !== "settled" && (group !== "starlink" || isStarlinkOn),
+    ),
+  );
+  return (
+    <DetailSheet badges={<Badge icon={Satellite} label="Spacecraft" />} title={`NORAD ${noradId}`}>
+      {isLoading ? (
+        <SkeletonList accessibilityLabel="Loading orbits" />
+      ) : (
+        <Notice
+          icon={Satellite}
+          tone="caution"
+          text="No orbit is loaded for this spacecraft. It is no longer listed, or its layer is off."
+        />
+      )}
+    </DetailSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  onlyAction: { flex: 1 },
+});

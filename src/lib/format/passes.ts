@@ -34,13 +34,32 @@ export function formatMinutes(durationMs: number): string {
   return `${Math.floor(minuteCount / 60)} h ${minuteCount % 60} min`;
 }
 
-/** Returns "7:04:09", or "4:09" in the last hour. */
-export function formatCountdown(durationMs: number): string {
+/** Returns the parts of "7h 04m 09s". The hours are omitted in the last hour. */
+export function listCountdownParts(durationMs: number): { value: string; unit: string }[] {
   const remainingMs = Math.ceil(Math.max(0, durationMs) / SECOND_MS) * SECOND_MS;
-  const hours = Math.floor(remainingMs / HOUR_MS);
-  const minutes = String(Math.floor((remainingMs % HOUR_MS) / MINUTE_MS));
-  const seconds = String((remainingMs % MINUTE_MS) / SECOND_MS).padStart(2, "0");
-  return hours > 0 ? `${hours}:${minutes.padStart(2, "0")}:${seconds}` : `${minutes}:${seconds}`;
+  const parts = [
+    { count: Math.floor(remainingMs / HOUR_MS), unit: "h" },
+    { count: Math.floor((remainingMs % HOUR_MS) / MINUTE_MS), unit: "m" },
+    { count: (remainingMs % MINUTE_MS) / SECOND_MS, unit: "s" },
+  ];
+  return parts
+    .slice(remainingMs < HOUR_MS ? 1 : 0)
+    .map(({ count, unit }, index) => ({
+      value: String(count).padStart(index > 0 ? 2 : 1, "0"),
+      unit,
+    }));
+}
+
+/** Groups `passes`, which are in order, by day. A pass in progress belongs to today. */
+export function groupPassesByDay(
+  passes: readonly Pass[],
+  nowMs: Timestamp,
+): { day: string; passes: Pass[] }[] {
+  const getDay = ({ riseAt }: Pass): string => formatDay(Math.max(riseAt, nowMs), nowMs);
+  return [...new Set(passes.map(getDay))].map((day) => ({
+    day,
+    passes: passes.filter((pass) => getDay(pass) === day),
+  }));
 }
 
 /** Returns "Rises in the south-west, sets in the east". */
