@@ -1,4 +1,6 @@
 const TRANSFORMED_PACKAGES = [
+  // Its scroll handlers become worklets only through the Babel plugin.
+  "@gorhom",
   "@rnmapbox",
   "@notifee",
   "lucide-react-native",
