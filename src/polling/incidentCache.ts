@@ -24,8 +24,8 @@ export interface IncidentCache {
   write(list: IncidentList): Promise<boolean>;
 }
 
-// Each incident is a JSON text of its own, so that a list of several megabytes can be parsed,
-// compared and serialised in batches.
+// Each incident is a JSON text of its own, so that a list of several megabytes can be parsed
+// and serialised in batches.
 const fileSchema = z.object({ changedAt: z.number(), texts: z.array(z.string()).readonly() });
 
 export function createIncidentCache(storage: KeyValueStorage, feedId: FeedId): IncidentCache {
@@ -50,32 +50,22 @@ export function createIncidentCache(storage: KeyValueStorage, feedId: FeedId): I
 }
 
 /**
- * Returns `previous` itself when `incidents` has the same content in any order. Otherwise returns
- * a new version, in which each unchanged incident keeps its previous object.
+ * Returns `previous` itself when `incidents` holds the same objects, as a source returns them for
+ * unchanged records. Otherwise returns a new version, serialising only what has changed.
  */
 export async function reviseIncidentList(
   previous: IncidentList | undefined,
   incidents: readonly Incident[],
   nowMs: Timestamp,
 ): Promise<IncidentList> {
-  const previousEntryById = new Map(
-    previous?.incidents.map((incident, index) => [
-      incident.id,
-      { incident, text: previous.texts[index] },
-    ]),
+  const previousTexts = new Map(
+    previous?.incidents.map((incident, index) => [incident, previous.texts[index]]),
   );
-  let changedCount = 0;
-  const entries = await mapInBatches(incidents, (incident) => {
-    const text = JSON.stringify(incident);
-    const previousEntry = previousEntryById.get(incident.id);
-    if (previousEntry?.text === text) return { incident: previousEntry.incident, text };
-    changedCount += 1;
-    return { incident, text };
-  });
-  if (changedCount === 0 && previous?.incidents.length === incidents.length) return previous;
-  return {
-    changedAt: nowMs,
-    incidents: entries.map(({ incident }) => incident),
-    texts: entries.map(({ text }) => text),
-  };
+  const hasSameLength = previous?.incidents.length === incidents.length;
+  if (hasSameLength && incidents.every((incident) => previousTexts.has(incident))) return previous;
+  const texts = await mapInBatches(
+    incidents,
+    (incident) => previousTexts.get(incident) ?? JSON.stringify(incident),
+  );
+  return { changedAt: nowMs, incidents, texts };
 }
