@@ -1,4 +1,5 @@
 import { INCIDENT_FEEDS } from "../feeds/incidents/registry";
+import { skipBaselines } from "../lib/alerts/baselines";
 import { decideAlerts, EMPTY_ALERT_HISTORY, recordDelivery } from "../lib/alerts/decideAlerts";
 import { updateNotifiedIncidents } from "../lib/alerts/notifiedIncidents";
 import {
@@ -81,17 +82,23 @@ async function checkExclusively(
   { settings, position, snapshots, backgroundProgress }: AlertCheckInput,
 ): Promise<AlertCheckResult> {
   const storedHistory = await repository.history.read();
+  const checkTimes = await repository.checkTimes.read();
   if (!settings.alertsOn) {
     // An empty history makes the next enabling take a baseline.
-    if (storedHistory) await repository.history.write(EMPTY_ALERT_HISTORY);
+    if (storedHistory || checkTimes) await repository.history.write(EMPTY_ALERT_HISTORY);
     return { individualCount: 0, hasUndeliveredAlerts: false };
   }
 
   const nowMs = Date.now();
-  const decision = decideAlerts(storedHistory ?? EMPTY_ALERT_HISTORY, {
+  const locations = listWatchedLocations(position, settings.savedLocations);
+  // Check times without a history mean that the history was lost, not that alerts are new.
+  const fallbackHistory = checkTimes
+    ? { ...EMPTY_ALERT_HISTORY, baselines: skipBaselines(settings.alertFeeds, locations) }
+    : EMPTY_ALERT_HISTORY;
+  const decision = decideAlerts(storedHistory ?? fallbackHistory, {
     feeds: settings.alertFeeds.map((feedId) => INCIDENT_FEEDS[feedId]),
     snapshots,
-    locations: listWatchedLocations(position, settings.savedLocations),
+    locations,
     nowMs,
   });
   const plannedNotifications = planNotifications(decision, {
@@ -116,12 +123,11 @@ async function checkExclusively(
   await repository.history.write(recordDelivery(decision.history, deliveredAlerts, nowMs));
 
   if (isLastCall && decision.examinedAt !== undefined) {
-    const times = await repository.checkTimes.read();
     await repository.checkTimes.write({
       lastCheckAt: decision.examinedAt,
       lastBackgroundCheckAt: backgroundProgress
         ? decision.examinedAt
-        : times?.lastBackgroundCheckAt,
+        : checkTimes?.lastBackgroundCheckAt,
     });
   }
   return {

@@ -45,3 +45,8 @@ export function requestBaselines(
   }
   return { feedIds, locationIds, pending };
 }
+
+/** Returns baselines under which `feedIds` and `locations` count as watched already. */
+export function skipBaselines(feedIds: FeedId[], locations: readonly WatchedLocation[]): Baselines {
+  return { feedIds, locationIds: locations.map(({ id }) => id), pending: [] };
+}
