@@ -7,18 +7,21 @@ import { SKY_COLORS } from "../../theme/colors";
 import { RADII } from "../../theme/layout";
 import SilhouetteIcon from "./SilhouetteIcon";
 
+const SILHOUETTE_FRACTION = 0.66;
+
 interface AircraftTileProps {
   aircraft: Aircraft;
+  size: number;
 }
 
-/** The silhouette in its map colour, which needs a dark background in both themes. */
-export default function AircraftTile({ aircraft }: AircraftTileProps): ReactElement {
+/** The aircraft's map marker on a dark tile, where its colour is legible in both themes. */
+export default function AircraftTile({ aircraft, size }: AircraftTileProps): ReactElement {
   return (
-    <View style={styles.tile}>
+    <View style={[styles.tile, { width: size, height: size }]}>
       <SilhouetteIcon
         silhouette={aircraft.silhouette}
         color={getAircraftColor(aircraft)}
-        size={30}
+        size={size * SILHOUETTE_FRACTION}
       />
     </View>
   );
@@ -26,11 +29,9 @@ export default function AircraftTile({ aircraft }: AircraftTileProps): ReactElem
 
 const styles = StyleSheet.create({
   tile: {
-    width: 46,
-    height: 46,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: RADII.tile,
+    borderRadius: RADII.chip,
     backgroundColor: SKY_COLORS.midSky,
   },
 });

@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Thermometer from "lucide-react-native/icons/thermometer";
-import type { ComponentProps, ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { OPEN_METEO_URL } from "../../feeds/weather/weatherSource";
@@ -17,9 +17,9 @@ import { isWeatherRefreshDue } from "../../lib/weather/validity";
 import { MINUTE_MS } from "../../models/time";
 import type { Weather } from "../../models/weather";
 import { OVERLAY_COLORS } from "../../theme/colors";
-import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from "../../theme/layout";
+import { MIN_TOUCH_SIZE, SPACING } from "../../theme/layout";
+import OverlayText from "../map/OverlayText";
 import OverlayCard from "../ui/OverlayCard";
-import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import { DAY_CONDITION_ICONS, NIGHT_CONDITION_ICONS } from "./conditionIcons";
 
@@ -38,7 +38,7 @@ export default function WeatherChip(): ReactElement | null {
       caption={label}
       description={label}
     >
-      <ChipText variant="cardTitle">{MISSING_VALUE}</ChipText>
+      <OverlayText variant="cardTitle">{MISSING_VALUE}</OverlayText>
     </ChipFrame>
   );
 }
@@ -55,15 +55,15 @@ function CurrentWeather({ weather }: { weather: Weather }): ReactElement {
       caption={age ?? condition?.label ?? MISSING_VALUE}
       description={[describeWeather(weather, units), age].filter(Boolean).join(", ")}
     >
-      <ChipText variant="cardTitle">{formatTemperature(weather.tempC, units)}</ChipText>
+      <OverlayText variant="cardTitle">{formatTemperature(weather.tempC, units)}</OverlayText>
       <View style={styles.wind}>
         {weather.windDirDeg !== undefined && (
           // Unrotated, the arrow points south: downwind of a wind from 0°.
-          <View testID="wind-arrow" style={{ transform: [{ rotate: `${weather.windDirDeg}deg` }] }}>
+          <View style={{ transform: [{ rotate: `${weather.windDirDeg}deg` }] }}>
             <ArrowDown color={OVERLAY_COLORS.accent} size={14} strokeWidth={2.75} />
           </View>
         )}
-        <ChipText variant="label">{formatWind(weather, units)}</ChipText>
+        <OverlayText variant="label">{formatWind(weather, units)}</OverlayText>
       </View>
     </ChipFrame>
   );
@@ -92,21 +92,17 @@ function ChipFrame({ icon: Icon, caption, description, children }: ChipFrameProp
         <View style={styles.lines}>
           <View style={styles.values}>{children}</View>
           <View style={styles.captions}>
-            <ChipText variant="footnote" tone="mutedForeground">
+            <OverlayText variant="footnote" tone="mutedForeground">
               {caption}
-            </ChipText>
-            <ChipText variant="footnote" tone="mutedForeground" style={styles.credit}>
+            </OverlayText>
+            <OverlayText variant="footnote" tone="mutedForeground" style={styles.credit}>
               Open-Meteo
-            </ChipText>
+            </OverlayText>
           </View>
         </View>
       </Touchable>
     </OverlayCard>
   );
-}
-
-function ChipText(textProps: ComponentProps<typeof Text>): ReactElement {
-  return <Text isTabular maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} {...textProps} />;
 }
 
 const styles = StyleSheet.create({
