@@ -80,7 +80,7 @@ export default function AircraftSheet({ hex }: AircraftSheetProps): ReactElement
           {isSignalLost ? <SignalLostBadge /> : <StatusBadge aircraft={aircraft} />}
         </>
       }
-      icon={<AircraftTile aircraft={aircraft} />}
+      icon={<AircraftTile aircraft={aircraft} size={48} />}
       title={getAircraftName(aircraft)}
       subtitle={subtitle || undefined}
       sentence={

@@ -31,7 +31,7 @@ export default function OverheadEmptyState(): ReactElement {
         isCompact
         icon={EyeOff}
         title="Aircraft are turned off"
-        message="Turn the aircraft layer on to see what is flying near you."
+        message="Turn them on to see what is flying near you."
         action={{ label: "Show aircraft", onPress: () => setLayer("aircraft", true) }}
       />
     );
@@ -50,7 +50,7 @@ export default function OverheadEmptyState(): ReactElement {
         icon={WifiOff}
         tone="caution"
         title="You're offline"
-        message="Aircraft near you appear once you're back online."
+        message="Aircraft appear once you're back online."
         action={retryAction}
       />
     );
@@ -62,7 +62,7 @@ export default function OverheadEmptyState(): ReactElement {
         icon={CloudAlert}
         tone="caution"
         title="Can't load aircraft"
-        message="The receiver network isn't answering. Skyvane keeps trying."
+        message="The receiver network isn't answering."
         action={retryAction}
       />
     );
@@ -73,7 +73,7 @@ export default function OverheadEmptyState(): ReactElement {
         isCompact
         icon={Shield}
         title={`No military aircraft within ${radius}`}
-        message="Military only is on, so other aircraft are hidden."
+        message="Military only hides all other aircraft."
         action={{ label: "Show all aircraft", onPress: () => setLayer("militaryOnly", false) }}
       />
     );

@@ -55,7 +55,7 @@ export default memo(function OverheadListRow({
       observer={observer}
       summary={summaryParts.filter(Boolean).join(", ")}
       onPress={onPress}
-      icon={<AircraftTile aircraft={aircraft} />}
+      icon={<AircraftTile aircraft={aircraft} size={46} />}
     >
       <View style={styles.line}>
         <View style={styles.name}>

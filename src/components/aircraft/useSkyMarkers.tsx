@@ -6,16 +6,14 @@ import { useShowSpacecraft } from "../../hooks/useShowSpacecraft";
 import { useSkySpacecraft } from "../../hooks/useSkySpacecraft";
 import { useNow } from "../../hooks/useStore";
 import { getAircraftName } from "../../lib/aircraft/names";
-import { getAircraftColor } from "../../lib/mapLayers/aircraftColor";
 import { getAircraftLookAngles } from "../../lib/sky/lookAngles";
-import { MARKER_ICON_SIZE } from "../../lib/sky/markerLayout";
 import { selectPlottedAircraft, type OverheadRow } from "../../lib/sky/overhead";
 import { describeLookAngles, isPositionCurrent } from "../../lib/sky/sentences";
 import type { LookAngles, UserPosition } from "../../models/geo";
 import { SECOND_MS } from "../../models/time";
 import { SPACECRAFT_COLORS } from "../../theme/colors";
 import type { SkyMarker } from "../sky/SkyPlot";
-import SilhouetteIcon from "./SilhouetteIcon";
+import SkyAircraftIcon from "./SkyAircraftIcon";
 
 const STATION_ICON = <Satellite color={SPACECRAFT_COLORS.station} size={20} />;
 const BRIGHT_ICON = <Satellite color={SPACECRAFT_COLORS.bright} size={13} opacity={0.75} />;
@@ -32,14 +30,7 @@ function useAircraftMarkers(rows: readonly OverheadRow[], observer: UserPosition
     () =>
       selectPlottedAircraft(rows).map((aircraft) => ({
         aircraft,
-        icon: (
-          <SilhouetteIcon
-            silhouette={aircraft.silhouette}
-            color={getAircraftColor(aircraft)}
-            size={MARKER_ICON_SIZE}
-            headingDeg={aircraft.headingDeg}
-          />
-        ),
+        icon: <SkyAircraftIcon aircraft={aircraft} />,
       })),
     [rows],
   );
@@ -49,13 +40,14 @@ function useAircraftMarkers(rows: readonly OverheadRow[], observer: UserPosition
     if (!lookAngles || lookAngles.elevationDeg < 0 || !isPositionCurrent(aircraft, nowMs))
       return [];
     const name = getAircraftName(aircraft);
-    // The code in the label marks an emergency without relying on its colour.
-    const label = aircraft.isEmergency ? `${name} ${aircraft.squawk}` : name;
     return {
       key: `aircraft-${aircraft.hex}`,
       lookAngles,
-      label,
-      accessibilityLabel: describeMarker(label, lookAngles),
+      label: name,
+      accessibilityLabel: describeMarker(
+        aircraft.isEmergency ? `${name}, emergency` : name,
+        lookAngles,
+      ),
       icon,
       onPress: () => showAircraft(aircraft),
     };

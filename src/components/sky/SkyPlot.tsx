@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { getCompassPoint } from "../../lib/format/directions";
 import {
-  isCoveredByMarker,
+  areOverlapping,
   layOutMarkers,
   MARKER_LABEL_HEIGHT,
   type Box,
@@ -60,13 +60,9 @@ export default function SkyPlot({
     ...projectLookAngles(lookAngles, horizonRadius, rotationDeg),
     label,
   }));
+  const { markerLayouts, occupiedBoxes } = layOutMarkers(rotatedMarkers, horizonRadius);
   const ringLabels = listRingLabels(horizonRadius).filter(
-    ({ box }) => !isCoveredByMarker(box, rotatedMarkers),
-  );
-  const layouts = layOutMarkers(
-    rotatedMarkers,
-    horizonRadius,
-    ringLabels.map(({ box }) => box),
+    ({ box }) => !occupiedBoxes.some((occupiedBox) => areOverlapping(box, occupiedBox)),
   );
 
   return (
@@ -94,7 +90,7 @@ export default function SkyPlot({
             key={marker.key}
             marker={marker}
             point={projectLookAngles(marker.lookAngles, horizonRadius)}
-            layout={layouts[index]}
+            layout={markerLayouts[index]}
             rotationDeg={rotationDeg}
           />
         ))}

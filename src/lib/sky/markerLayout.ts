@@ -25,7 +25,14 @@ export interface MarkerLayout {
   labelBox?: Box;
 }
 
-function areOverlapping(first: Box, second: Box): boolean {
+export interface PlotLayout {
+  /** In the order of the markers. */
+  markerLayouts: MarkerLayout[];
+  /** Every icon and label, relative to the centre of the plot. */
+  occupiedBoxes: Box[];
+}
+
+export function areOverlapping(first: Box, second: Box): boolean {
   return (
     Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
     Math.abs(first.y - second.y) < (first.height + second.height) / 2
@@ -34,10 +41,6 @@ function areOverlapping(first: Box, second: Box): boolean {
 
 function getIconBox({ x, y }: PlotPoint): Box {
   return { x, y, width: MARKER_ICON_SIZE, height: MARKER_ICON_SIZE };
-}
-
-export function isCoveredByMarker(box: Box, markers: readonly PlotPoint[]): boolean {
-  return markers.some((marker) => areOverlapping(box, getIconBox(marker)));
 }
 
 function isInsideCircle({ x, y, width, height }: Box, radius: number): boolean {
@@ -58,14 +61,10 @@ function listLabelCandidates(label: string): Box[] {
 }
 
 /**
- * Returns a layout for each of `markers`, in which no icon or label covers another and every
- * label is within `maxRadius` of the centre and clear of `obstacles`. Earlier markers have priority.
+ * Lays out `markers` so that no icon or label covers another and every label is within
+ * `maxRadius` of the centre. Earlier markers have priority.
  */
-export function layOutMarkers(
-  markers: readonly MarkerInput[],
-  maxRadius: number,
-  obstacles: readonly Box[] = [],
-): MarkerLayout[] {
+export function layOutMarkers(markers: readonly MarkerInput[], maxRadius: number): PlotLayout {
   const iconMarkers: MarkerInput[] = [];
   for (const marker of markers) {
     const hasRoom = iconMarkers.every(
@@ -74,7 +73,7 @@ export function layOutMarkers(
     if (hasRoom) iconMarkers.push(marker);
   }
 
-  const occupiedBoxes = [...obstacles, ...iconMarkers.map(getIconBox)];
+  const occupiedBoxes = iconMarkers.map(getIconBox);
 
   function reserveLabelBox({ x, y, label }: MarkerInput): Box | undefined {
     for (const candidate of label ? listLabelCandidates(label) : []) {
@@ -87,9 +86,10 @@ export function layOutMarkers(
     return undefined;
   }
 
-  return markers.map((marker) =>
+  const markerLayouts = markers.map((marker) =>
     iconMarkers.includes(marker)
       ? { isCollapsed: false, labelBox: reserveLabelBox(marker) }
       : { isCollapsed: true },
   );
+  return { markerLayouts, occupiedBoxes };
 }

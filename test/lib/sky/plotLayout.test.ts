@@ -21,7 +21,7 @@ describe("projectLookAngles", () => {
 
 describe("layOutMarkers", () => {
   it("collapses the later of two markers 10 points apart", () => {
-    const layouts = layOutMarkers(
+    const { markerLayouts: layouts } = layOutMarkers(
       [
         { x: 0, y: 0 },
         { x: 10, y: 0 },
@@ -33,15 +33,18 @@ describe("layOutMarkers", () => {
   });
 
   it("puts the label above a marker at the bottom of the plot", () => {
-    const [layout] = layOutMarkers([{ x: 0, y: 95, label: "QFA12" }], 100);
+    const [layout] = layOutMarkers([{ x: 0, y: 95, label: "QFA12" }], 100).markerLayouts;
 
     expect(layout?.labelBox).toMatchObject({ x: 0, y: -19 });
   });
 
-  it("moves a label away from an obstacle", () => {
-    const obstacle = { x: 0, y: 20, width: 24, height: 14 };
+  it("moves a label away from the icon of another marker", () => {
+    const markers = [
+      { x: 0, y: 0, label: "QFA12" },
+      { x: 0, y: 30 },
+    ];
 
-    const [layout] = layOutMarkers([{ x: 0, y: 0, label: "QFA12" }], 100, [obstacle]);
+    const [layout] = layOutMarkers(markers, 100).markerLayouts;
 
     expect(layout?.labelBox).toMatchObject({ x: 0, y: -19 });
   });
@@ -55,7 +58,7 @@ describe("layOutMarkers", () => {
 
     fc.assert(
       fc.property(markersArbitrary, (markers) => {
-        const layouts = layOutMarkers(markers, 100);
+        const { markerLayouts: layouts } = layOutMarkers(markers, 100);
 
         const boxes = markers.flatMap(({ x, y }, index) => {
           const box = layouts[index]?.labelBox;
