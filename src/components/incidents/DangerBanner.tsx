@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from "react";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useShowIncident } from "../../hooks/useShowIncident";
 import { useSetting, useStore } from "../../hooks/useStore";
-import { formatProximity } from "../../lib/format/incidents";
+import { formatProximity, getNotableStatus } from "../../lib/format/incidents";
 import { addDismissal, isDismissed, listDangers } from "../../lib/incidents/danger";
 import { SEVERITY_COLORS } from "../../theme/colors";
 import MapBanner from "../map/MapBanner";
@@ -31,7 +31,7 @@ export default function DangerBanner(): ReactElement | null {
       key={incident.notificationKey}
       icon={CATEGORY_ICONS[incident.category]}
       title={`${incident.levelLabel} · ${distanceText}`}
-      message={incident.title}
+      message={[incident.title, getNotableStatus(incident)].filter(Boolean).join(" · ")}
       colors={SEVERITY_COLORS[danger.incident.severity]}
       onPress={() => showIncident(incident)}
       onDismiss={() => stores.incidents.setState({ dismissals: addDismissal(dismissals, danger) })}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useShowIncident } from "../../hooks/useShowIncident";
 import { useNow, useSetting, useStore } from "../../hooks/useStore";
-import { describeProximity, formatProximity } from "../../lib/format/incidents";
+import { describeProximity, formatProximity, getNotableStatus } from "../../lib/format/incidents";
 import { formatAge } from "../../lib/format/times";
 import { getPublishedAt } from "../../lib/incidents/ordering";
 import { getIncidentProximity } from "../../lib/incidents/proximity";
@@ -33,14 +33,19 @@ function IncidentCard({ incident }: IncidentCardProps): ReactElement {
     [incident, position],
   );
 
+  const isEmergency = incident.severity === "emergency";
   const publishedAt = getPublishedAt(incident);
   const ageText = publishedAt !== undefined && formatAge(publishedAt, nowMs);
   const sourceText = [joinSourceNames(incident), ageText].filter(Boolean).join(" · ");
   const distanceText = proximity && describeProximity(proximity, units);
-  const label = [incident.levelLabel, incident.title, distanceText, sourceText].filter(Boolean);
+  const status = getNotableStatus(incident);
+  const labelParts = [incident.levelLabel, incident.title, status, distanceText, sourceText];
   return (
-    <Touchable accessibilityLabel={label.join(", ")} onPress={() => showIncident(incident)}>
-      <Card style={[styles.card, incident.severity === "emergency" && styles.emergencyCard]}>
+    <Touchable
+      accessibilityLabel={labelParts.filter(Boolean).join(", ")}
+      onPress={() => showIncident(incident)}
+    >
+      <Card style={[styles.card, isEmergency && styles.emergencyCard]}>
         <CategoryDisc incident={incident} />
         <View style={styles.texts}>
           <View style={styles.topLine}>
@@ -54,6 +59,11 @@ function IncidentCard({ incident }: IncidentCardProps): ReactElement {
           <Text variant="cardTitle" numberOfLines={3}>
             {incident.title}
           </Text>
+          {status !== undefined && (
+            <Text variant="label" tone={isEmergency ? "danger" : undefined} numberOfLines={2}>
+              {status}
+            </Text>
+          )}
           <Text variant="caption" tone="mutedForeground">
             {sourceText}
           </Text>

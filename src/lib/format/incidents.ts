@@ -1,3 +1,4 @@
+import type { Incident } from "../../models/incident";
 import type { UnitSystem } from "../../models/settings";
 import { HOUR_MS, MINUTE_MS } from "../../models/time";
 import type { IncidentProximity } from "../incidents/proximity";
@@ -25,4 +26,14 @@ export function formatTravelTime(durationMs: number): string {
   if (minuteCount < 60) return `${minuteCount} min`;
   const hoursText = `${Math.floor(minuteCount / 60)} h`;
   return minuteCount % 60 === 0 ? hoursText : `${hoursText} ${minuteCount % 60} min`;
+}
+
+/**
+ * Returns the status where it adds to the title and the level, as "Take Shelter Now" does. An
+ * earthquake's status describes the review of its record, not the hazard.
+ */
+export function getNotableStatus(incident: Incident): string | undefined {
+  const { status, title, levelLabel, category } = incident;
+  const isRepeated = `${levelLabel} ${title}`.toLowerCase().includes(status.toLowerCase());
+  return isRepeated || category === "earthquake" ? undefined : status;
 }

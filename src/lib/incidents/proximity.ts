@@ -1,5 +1,5 @@
 import type { BoundingBox, Coordinate } from "../../models/geo";
-import type { Incident } from "../../models/incident";
+import { getSeverityRank, type Incident } from "../../models/incident";
 import { containsPoint, findNearestPoint } from "../geo/area";
 import {
   containsCoordinate,
@@ -58,6 +58,13 @@ export function isIncidentInBounds(incident: Incident, bounds: BoundingBox): boo
   );
 }
 
+function compareByDistance(first: NearbyIncident, second: NearbyIncident): number {
+  return (
+    first.distanceKm - second.distanceKm ||
+    getSeverityRank(second.incident.severity) - getSeverityRank(first.incident.severity)
+  );
+}
+
 /** Returns the incidents within `radiusKm` of `origin`, nearest first. */
 export function listIncidentsWithin(
   incidents: readonly Incident[],
@@ -69,7 +76,7 @@ export function listIncidentsWithin(
     .filter((incident) => isIncidentInBounds(incident, searchBounds))
     .map((incident) => ({ incident, ...getIncidentProximity(incident, origin) }))
     .filter(({ distanceKm }) => distanceKm <= radiusKm)
-    .sort((first, second) => first.distanceKm - second.distanceKm);
+    .sort(compareByDistance);
 }
 
 /** Returns a lower bound of the distance to `incident` without visiting its vertices. */
@@ -83,15 +90,16 @@ function getMinDistanceKm(incident: Incident, origin: Coordinate): number {
   return getDistanceKm(origin, center) - (halfWidthDeg + halfHeightDeg) * KM_PER_DEGREE;
 }
 
+/** Of several areas that contain `origin`, returns the most severe. */
 export function findNearestIncident(
   incidents: readonly Incident[],
   origin: Coordinate,
 ): NearbyIncident | undefined {
   let nearest: NearbyIncident | undefined;
   for (const incident of incidents) {
-    if (nearest && getMinDistanceKm(incident, origin) >= nearest.distanceKm) continue;
-    const proximity = getIncidentProximity(incident, origin);
-    if (!nearest || proximity.distanceKm < nearest.distanceKm) nearest = { incident, ...proximity };
+    if (nearest && getMinDistanceKm(incident, origin) > nearest.distanceKm) continue;
+    const row = { incident, ...getIncidentProximity(incident, origin) };
+    if (!nearest || compareByDistance(row, nearest) < 0) nearest = row;
   }
   return nearest;
 }

@@ -59,6 +59,14 @@ it("lists the incidents within the radius, nearest first", () => {
   expect(rows.map(({ incident }) => incident.id)).toEqual(["usgs:2", "usgs:24.9"]);
 });
 
+it("finds the most severe of several areas that contain the origin", () => {
+  const areas = ["advice", "emergency", "watch"].map((severity) =>
+    createAreaIncident(createRingFromUser(-1, 1), { severity }),
+  );
+
+  expect(findNearestIncident(areas, SIMULATED_USER).incident.severity).toBe("emergency");
+});
+
 it("finds no nearest incident in an empty list", () => {
   expect(findNearestIncident([], SIMULATED_USER)).toBeUndefined();
 });
