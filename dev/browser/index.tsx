@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import "./preview.css";
 
 import { registerRootComponent } from "expo";
 import type { ReactElement } from "react";
@@ -51,6 +52,7 @@ function BrowserPreview(): ReactElement {
       services={services}
       scenarioId={scenarioId}
       onScenarioChange={handleScenarioChange}
+      labelOffset={5}
     />
   );
 }

@@ -1,0 +1,26 @@
+/* Gives the preview a phone's width, font, status bar and switch colours. */
+body {
+  background: #2a2a33;
+}
+
+#root {
+  max-width: 430px;
+  margin: 0 auto;
+}
+
+#root * {
+  font-family: -apple-system, BlinkMacSystemFont, Roboto, "Segoe UI", sans-serif;
+}
+
+/* The element from which react-native-safe-area-context measures the insets. */
+body > div[style*="safe-area-inset-top"] {
+  padding-top: 24px !important;
+}
+
+div:has(> input[role="switch"]) > div:nth-child(2) {
+  background-color: white !important;
+}
+
+input:focus {
+  outline: none;
+}
