@@ -50,6 +50,8 @@ function createPhoneProject(platform, patterns) {
     preset: `jest-expo/${platform}`,
     testMatch: resolvePatterns(patterns),
     resolver: "react-native-worklets/jest/resolver.js",
+    // Metro uses this entry too. In the CommonJS build, worklets capture all of React Native.
+    moduleNameMapper: { "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src/index.ts" },
     setupFiles: [
       "react-native-gesture-handler/jestSetup",
       "@rnmapbox/maps/setup-jest",
