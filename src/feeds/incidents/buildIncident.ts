@@ -1,3 +1,5 @@
+import type { MultiPolygon } from "geojson";
+
 import { getGeometryBounds } from "../../lib/geo/area";
 import {
   getSeverityRank,
@@ -78,4 +80,10 @@ export function buildIncident(feedId: FeedId, draft: IncidentDraft, nowMs: Times
     updatedAt: draft.updatedAt,
     firstSeenAt: nowMs,
   };
+}
+
+/** Returns `incident` with the exact outline `geometry` in place of an approximate one. */
+export function replaceOutline(incident: Incident, geometry: MultiPolygon): Incident {
+  const extra = removeEmptyEntries({ ...incident.extra, [ACCURACY_LABEL]: undefined });
+  return { ...incident, geometry, bounds: getGeometryBounds(geometry), extra };
 }

@@ -1,6 +1,6 @@
+import { mapInBatches } from "../../lib/batches";
 import { getSeverityRank, type Incident } from "../../models/incident";
 import type { FeedResult } from "../FeedSource";
-import { forEachInBatches } from "./batches";
 import type { IncidentFeedResult, IncidentQuery, IncidentSource } from "./IncidentSource";
 import { readObject } from "./parsing/fields";
 
@@ -54,14 +54,13 @@ async function reuseUnchanged(
     previousById.set(incident.id, incident);
     previousByKey.set(incident.notificationKey, incident);
   });
-  const records: Incident[] = [];
   let hasChanged = incidents.length !== previousIncidents.length;
-  await forEachInBatches(incidents, (incident) => {
+  const records = await mapInBatches(incidents, (incident) => {
     const previous = previousById.get(incident.id) ?? previousByKey.get(incident.notificationKey);
     const candidate = previous ? { ...incident, firstSeenAt: previous.firstSeenAt } : incident;
     const isUnchanged = previous !== undefined && isDeepEqual(candidate, previous);
     hasChanged ||= !isUnchanged;
-    records.push(isUnchanged ? previous : candidate);
+    return isUnchanged ? previous : candidate;
   });
   return hasChanged ? records : (previousIncidents as Incident[]);
 }

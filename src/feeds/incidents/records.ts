@@ -1,10 +1,10 @@
 import { z } from "zod";
 
+import { mapInBatches } from "../../lib/batches";
 import type { HttpClient } from "../../services/HttpClient";
 import { FeedError } from "../FeedError";
 import type { FeedResult } from "../FeedSource";
 import { parseJsonBody } from "../parseJsonBody";
-import { forEachInBatches } from "./batches";
 import { featureCollectionSchema } from "./parsing/fields";
 import { parseRssItems } from "./parsing/rss";
 
@@ -16,6 +16,7 @@ export type RecordMapper<T> = (record: unknown) => T | undefined;
 export interface Endpoint {
   url: string;
   headers?: Record<string, string>;
+  timeoutMs?: number;
 }
 
 /** Maps `rawRecords`, counting the malformed ones. Throws when every record is malformed. */
@@ -27,7 +28,7 @@ export async function mapRecords<T>(
   const records: T[] = [];
   let skippedCount = 0;
   let firstError: unknown;
-  await forEachInBatches(rawRecords, (rawRecord) => {
+  await mapInBatches(rawRecords, (rawRecord) => {
     try {
       const record = mapRecord(rawRecord);
       if (record !== undefined) records.push(record);
@@ -47,7 +48,7 @@ export async function mapRecords<T>(
 }
 
 export function fetchBody(httpClient: HttpClient, endpoint: Endpoint): Promise<string> {
-  return httpClient.getText({ ...endpoint, timeoutMs: REQUEST_TIMEOUT_MS });
+  return httpClient.getText({ timeoutMs: REQUEST_TIMEOUT_MS, ...endpoint });
 }
 
 export async function fetchJson<T>(

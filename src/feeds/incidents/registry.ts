@@ -1,12 +1,20 @@
 import { expandBounds } from "../../lib/geo/bounds";
 import type { BoundingBox } from "../../models/geo";
-import { FEED_IDS, type FeedId } from "../../models/incident";
+import type { FeedId } from "../../models/incident";
 import { DAY_MS, HOUR_MS } from "../../models/time";
 import type { FeedDependencies } from "../FeedSource";
+import { createActEsaSource } from "./actEsaSource";
+import { createEonetSource } from "./eonetSource";
+import { createGdacsSource } from "./gdacsSource";
+import { createGeonetSource } from "./geonetSource";
 import type { IncidentFeedInfo, IncidentSource } from "./IncidentSource";
 import { createNswRfsSource } from "./nswRfsSource";
+import { createNwsSource } from "./nws/nwsSource";
+import { createQldFireSource } from "./qldFireSource";
+import { createUkEaSource } from "./ukEa/ukEaSource";
 import { createUsgsSource } from "./usgsSource";
 import { createVicEmvSource } from "./vicEmvSource";
+import { createWaDfesSource } from "./waDfesSource";
 
 /** Exceeds the alert radius, so that a warning just across a border is polled. */
 const REGION_MARGIN_KM = 35;
@@ -140,7 +148,7 @@ export const INCIDENT_FEEDS: Record<FeedId, IncidentFeedInfo> = {
     attribution:
       "this uses Environment Agency flood and river level data from the real-time data API (Beta)",
     attributionUrl: "https://environment.data.gov.uk/flood-monitoring/doc/reference",
-    keyRetentionMs: RECURRING_KEY_RETENTION_MS,
+    keyRetentionMs: UNIQUE_KEY_RETENTION_MS,
   },
   geonet: {
     id: "geonet",
@@ -156,20 +164,20 @@ export const INCIDENT_FEEDS: Record<FeedId, IncidentFeedInfo> = {
   },
 };
 
-// SKELETON
 export function createIncidentSources(
   dependencies: FeedDependencies,
 ): Record<FeedId, IncidentSource> {
-  const fetch = async () => ({
-    records: [],
-    skippedCount: 0,
-    partialErrors: [],
-    unresolvedIds: [],
-  });
   return {
-    ...Object.fromEntries(FEED_IDS.map((id) => [id, { fetch }])),
+    gdacs: createGdacsSource(dependencies),
     usgs: createUsgsSource(dependencies),
+    eonet: createEonetSource(dependencies),
+    "act-esa": createActEsaSource(dependencies),
     "nsw-rfs": createNswRfsSource(dependencies),
     "vic-emv": createVicEmvSource(dependencies),
-  } as never;
+    "qld-fire": createQldFireSource(dependencies),
+    "wa-dfes": createWaDfesSource(dependencies),
+    nws: createNwsSource(dependencies),
+    "uk-ea": createUkEaSource(dependencies),
+    geonet: createGeonetSource(dependencies),
+  };
 }

@@ -20,7 +20,7 @@ import {
   type MatchRules,
 } from "./parsing/fields";
 import { readShape } from "./parsing/geometry";
-import { convertHtmlToText } from "./parsing/html";
+import { convertMessageToText } from "./parsing/html";
 import {
   joinText,
   normalizeParagraphs,
@@ -83,8 +83,7 @@ function createAreaTitle(eventName: string, location: string): string {
 
 /** Returns the longest form of the message. `webBody` is HTML on warnings only. */
 function readMessage({ webBody, text, webHeadline }: VictorianRecord): string {
-  const bodyText = /<\w+[^>]*>/.test(webBody) ? convertHtmlToText(webBody) : webBody.trim();
-  return normalizeParagraphs(bodyText || text || webHeadline);
+  return convertMessageToText(webBody) || normalizeParagraphs(text || webHeadline);
 }
 
 function readWarning(record: VictorianRecord): RecordDetails {

@@ -38,9 +38,11 @@ export const numberSchema = anyValueSchema.transform(readNumber);
 export const objectSchema = anyValueSchema.transform(readObject);
 export const arraySchema = anyValueSchema.transform(readArray);
 export const textListSchema = arraySchema.transform((items) => items.map(readText).filter(Boolean));
-export const rawTextSchema = anyValueSchema.transform((value) =>
-  typeof value === "string" ? value : "",
-);
+/** Keeps line breaks and markup. */
+export const rawTextSchema = anyValueSchema.transform((value) => {
+  const text: unknown = Array.isArray(value) ? value[0] : value;
+  return typeof text === "string" ? text : "";
+});
 export const paragraphsSchema = rawTextSchema.transform(normalizeParagraphs);
 
 export const featureCollectionSchema = z.object({ features: z.array(z.unknown()) });

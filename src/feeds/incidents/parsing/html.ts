@@ -42,3 +42,10 @@ export function convertHtmlToText(html: string): string {
     .replace(/^•(\n|$)/gm, "")
     .trim();
 }
+
+/** Returns the text of a `message` that an agency publishes as either HTML or plain text. */
+export function convertMessageToText(message: string): string {
+  return /<\w+[^>]*>|&\w+;/.test(message)
+    ? convertHtmlToText(message)
+    : normalizeParagraphs(message);
+}

@@ -1,7 +1,7 @@
 import { Parser } from "htmlparser2";
 
+import { mapInBatches } from "../../../lib/batches";
 import { FeedError } from "../../FeedError";
-import { forEachInBatches } from "../batches";
 
 /** The text of an item's child elements by local name; an element can repeat. */
 export type RssItem = Record<string, string[]>;
@@ -45,7 +45,7 @@ export async function parseRssItems(body: string, url: string): Promise<RssItem[
     },
     { xmlMode: true },
   );
-  await forEachInBatches(splitIntoChunks(body), (chunk) => parser.write(chunk));
+  await mapInBatches(splitIntoChunks(body), (chunk) => parser.write(chunk));
   parser.end();
 
   if (!isChannelComplete) {

@@ -22,6 +22,8 @@ function findSunday(wallClockMs: number, monthIndex: number, day: number): numbe
 }
 
 export const UTC_ZONE: TimeZone = (wallClockMs) => wallClockMs;
+export const BRISBANE_ZONE: TimeZone = (wallClockMs) => wallClockMs - 10 * HOUR_MS;
+export const PERTH_ZONE: TimeZone = (wallClockMs) => wallClockMs - 8 * HOUR_MS;
 
 /** UTC+11 from the first Sunday of October to the first of April. A repeated hour is the earlier. */
 export const CANBERRA_ZONE: TimeZone = (wallClockMs) => {
