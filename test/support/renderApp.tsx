@@ -22,6 +22,12 @@ export async function advanceTime(durationMs) {
   } while (remainingMs > 0);
 }
 
+/** Jumps the clock by `durationMs` and runs one tick, which is faster than running every tick. */
+export async function skipTime(durationMs) {
+  jest.setSystemTime(Date.now() + durationMs);
+  await advanceTime(1_000);
+}
+
 /** Renders the real app with `MapboxSurface` and lets the first polls complete. */
 export async function renderApp(services, { mapboxToken = "pk.test" } = {}) {
   AppState.addEventListener.mockClear();
