@@ -1,4 +1,5 @@
-// Fields are checked with `typeof`: a schema per record costs seven times as much on Hermes.
+// This runs for every record of every poll. Schemas and regular expressions are slow on Hermes,
+// so the checks use `typeof` and number parsing.
 import { getSquawkMeaning } from "../../lib/aircraft/squawks";
 import { isValidCoordinate } from "../../lib/geo/sphere";
 import type { Aircraft, Silhouette } from "../../models/aircraft";
@@ -14,9 +15,6 @@ export type RejectionReason = "malformed" | "not-aircraft" | "unpositioned";
 
 type RawRecord = Record<string, unknown>;
 
-const HEX_PATTERN = /^~?[0-9a-f]{6}$/;
-const SQUAWK_PATTERN = /^[0-7]{4}$/;
-const CALLSIGN_PADDING_PATTERN = /^[.@]+|[@ ]+$|^0+$/g;
 const MILITARY_FLAG = 1;
 const GROUND_TYPE_CODES = new Set<unknown>(["TWR", "GND", "GRND", "SERV", "EMER"]);
 const GROUND_POSITION_SOURCES = new Set<unknown>(["adsb_icao_nt", "tisb_other"]);
@@ -41,8 +39,25 @@ function readText(value: unknown): string | undefined {
   return typeof value === "string" ? value.trim() || undefined : undefined;
 }
 
+/** Returns six hexadecimal digits in lower case, with the `~` of a non-ICAO address. */
+function readHex(value: unknown): string | undefined {
+  const hex = readText(value)?.toLowerCase();
+  const digits = hex?.[0] === "~" ? hex.slice(1) : hex;
+  return digits?.length === 6 && Number(`0x${digits}`) >= 0 ? hex : undefined;
+}
+
+/** Returns four octal digits. */
+function readSquawk(value: unknown): string | undefined {
+  const squawk = readText(value);
+  return squawk?.length === 4 && Number(`0o${squawk}`) >= 0 ? squawk : undefined;
+}
+
+/** Transponders fill unset characters with "@", a leading "." or, when none is set, with zeros. */
 function readCallsign(value: unknown): string | undefined {
-  return readText(value)?.replace(CALLSIGN_PADDING_PATTERN, "") || undefined;
+  const text = readText(value);
+  const hasFiller =
+    text !== undefined && (text[0] === "." || text[0] === "0" || text.includes("@"));
+  return hasFiller ? readText(text.replace(/@|^\.+|^0+$/g, "")) : text;
 }
 
 /** Returns `ownOp`, unless it is the database's note for a wrongly coded transponder. */
@@ -75,8 +90,8 @@ export function parseAircraftRecord(
 ): Aircraft | RejectionReason {
   if (typeof value !== "object" || value === null) return "malformed";
   const record = value as RawRecord;
-  const hex = readText(record.hex)?.toLowerCase();
-  if (hex === undefined || !HEX_PATTERN.test(hex)) return "malformed";
+  const hex = readHex(record.hex);
+  if (hex === undefined) return "malformed";
   if (isGroundTransmitter(record)) return "not-aircraft";
 
   const { lat, lon } = record;
@@ -89,10 +104,7 @@ export function parseAircraftRecord(
   const operator = callsign === undefined ? undefined : findOperator(callsign, isMilitary);
   const typeCode = readText(record.t);
   const type = readType(typeCode, record);
-  const squawk =
-    typeof record.squawk === "string" && SQUAWK_PATTERN.test(record.squawk)
-      ? record.squawk
-      : undefined;
+  const squawk = readSquawk(record.squawk);
   const positionAgeSeconds = readNumber(record.seen_pos) ?? readNumber(record.seen) ?? 0;
 
   return {

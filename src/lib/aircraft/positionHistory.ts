@@ -1,5 +1,6 @@
 import type { Aircraft, TrailPoint } from "../../models/aircraft";
 import { MINUTE_MS, type Timestamp } from "../../models/time";
+import { hasIntervalElapsed } from "../time";
 
 /** After a longer gap the path in between is unknown, so a new trail starts. */
 const MAX_GAP_MS = 3 * MINUTE_MS;
@@ -20,6 +21,7 @@ function downsampleTrail(trail: readonly TrailPoint[]): TrailPoint[] {
 
 export function createPositionHistory(): PositionHistory {
   const trails = new Map<string, TrailPoint[]>();
+  let cleanedAt: Timestamp | undefined;
 
   function appendPosition(aircraft: Aircraft, maxPointCount: number): void {
     const { hex, lat, lon, altitudeFt, seenAt } = aircraft;
@@ -34,18 +36,21 @@ export function createPositionHistory(): PositionHistory {
     }
   }
 
+  function removeEndedTrails(nowMs: Timestamp, selectedHex: string | undefined): void {
+    cleanedAt = nowMs;
+    trails.forEach((trail, hex) => {
+      const hasEnded = hasIntervalElapsed(trail.at(-1)?.seenAt, MAX_GAP_MS, nowMs);
+      if (hasEnded && hex !== selectedHex) trails.delete(hex);
+    });
+  }
+
   return {
     record(aircraft, nowMs, selectedHex) {
-      aircraft.forEach((record) =>
-        appendPosition(
-          record,
-          record.hex === selectedHex ? MAX_SELECTED_POINT_COUNT : MAX_POINT_COUNT,
-        ),
-      );
-      trails.forEach((trail, hex) => {
-        const lastSeenAt = trail[trail.length - 1]?.seenAt ?? 0;
-        if (Math.abs(nowMs - lastSeenAt) > MAX_GAP_MS && hex !== selectedHex) trails.delete(hex);
+      aircraft.forEach((record) => {
+        const isSelected = record.hex === selectedHex;
+        appendPosition(record, isSelected ? MAX_SELECTED_POINT_COUNT : MAX_POINT_COUNT);
       });
+      if (hasIntervalElapsed(cleanedAt, MINUTE_MS, nowMs)) removeEndedTrails(nowMs, selectedHex);
     },
     getTrail: (hex) => trails.get(hex)?.slice() ?? [],
   };

@@ -14,7 +14,7 @@ export function alignToDeviceClock(
   receivedAt: Timestamp,
 ): Aircraft[] {
   const offsetMs = receivedAt - generatedAt;
-  if (offsetMs >= 0 && offsetMs <= CLOCK_TOLERANCE_MS) return records;
+  if (Math.abs(offsetMs) <= CLOCK_TOLERANCE_MS) return records;
   return records.map((record) => ({ ...record, seenAt: record.seenAt + offsetMs }));
 }
 
