@@ -25,7 +25,7 @@ export interface PlannedQuery {
 }
 
 export interface QueryPlanner {
-  /** Returns the due query that has waited longest. */
+  /** Returns the query that has been due for longest. */
   findDueQuery(nowMs: Timestamp): PlannedQuery | undefined;
   recordAttempt(plannedQuery: PlannedQuery, nowMs: Timestamp): void;
   /** Makes every query due. */
@@ -54,6 +54,12 @@ export function createQueryPlanner(
   const attempts = new Map<QueryTarget, { query: AircraftQuery; attemptedAt: Timestamp }>();
   let lastViewCircle: CoverageCircle | undefined;
 
+  function getUserCircle(): CoverageCircle | undefined {
+    const { position } = stores.location.getState();
+    const { overheadRadiusKm } = stores.settings.getState().settings;
+    return position && createCoveringCircle(position, overheadRadiusKm);
+  }
+
   function getViewCircle(userCircle: CoverageCircle | undefined): CoverageCircle | undefined {
     const { viewport } = stores.map.getState();
     if (!viewport) return userCircle;
@@ -63,12 +69,11 @@ export function createQueryPlanner(
   }
 
   function listAreaQueries(): PlannedQuery[] {
-    const { layers, overheadRadiusKm } = stores.settings.getState().settings;
+    const { layers } = stores.settings.getState().settings;
     if (!layers.aircraft) return [];
     if (layers.militaryOnly) return [{ target: "view", query: { kind: "military" } }];
 
-    const { position } = stores.location.getState();
-    const userCircle = position && createCoveringCircle(position, overheadRadiusKm);
+    const userCircle = getUserCircle();
     const viewCircle = getViewCircle(userCircle);
     if (!viewCircle) return [];
     const mergedCircle = userCircle && mergeCircles(viewCircle, userCircle);
@@ -92,25 +97,36 @@ export function createQueryPlanner(
       : [{ target: "selection", query: { kind: "hex", value: hex } }, ...areaQueries];
   }
 
-  function isQueryDue({ target, query }: PlannedQuery, nowMs: Timestamp): boolean {
+  function getIntervalMs({ target, query }: PlannedQuery): number {
     const attempt = attempts.get(target);
-    const intervalMs =
-      attempt && coversQuery(attempt.query, query) ? POLL_INTERVAL_MS : CHANGED_QUERY_INTERVAL_MS;
-    return isValidQuery(query) && hasIntervalElapsed(attempt?.attemptedAt, intervalMs, nowMs);
+    const isUnchanged = attempt && coversQuery(attempt.query, query);
+    return isUnchanged ? POLL_INTERVAL_MS : CHANGED_QUERY_INTERVAL_MS;
   }
 
-  function getAttemptTime({ target }: PlannedQuery): Timestamp {
-    return attempts.get(target)?.attemptedAt ?? 0;
+  function isQueryDue(plannedQuery: PlannedQuery, nowMs: Timestamp): boolean {
+    const attemptedAt = attempts.get(plannedQuery.target)?.attemptedAt;
+    return (
+      isValidQuery(plannedQuery.query) &&
+      hasIntervalElapsed(attemptedAt, getIntervalMs(plannedQuery), nowMs)
+    );
+  }
+
+  function getDueTime(plannedQuery: PlannedQuery): Timestamp {
+    return (attempts.get(plannedQuery.target)?.attemptedAt ?? 0) + getIntervalMs(plannedQuery);
   }
 
   return {
     findDueQuery: (nowMs) =>
       listQueries()
         .filter((plannedQuery) => isQueryDue(plannedQuery, nowMs))
-        .sort((first, second) => getAttemptTime(first) - getAttemptTime(second))[0],
+        .sort((first, second) => getDueTime(first) - getDueTime(second))[0],
     recordAttempt({ target, query }, nowMs) {
-      attempts.set(target, { query, attemptedAt: nowMs });
-      if (target === "view" && query.kind === "point") lastViewCircle = query.circle;
+      const attempt = { query, attemptedAt: nowMs };
+      attempts.set(target, attempt);
+      if (target !== "view" || query.kind !== "point") return;
+      lastViewCircle = query.circle;
+      const userCircle = getUserCircle();
+      if (userCircle && containsCircle(query.circle, userCircle)) attempts.set("user", attempt);
     },
     reset: () => attempts.clear(),
   };

@@ -3,7 +3,7 @@
 import { getSquawkMeaning } from "../../lib/aircraft/squawks";
 import { isValidCoordinate } from "../../lib/geo/sphere";
 import type { Aircraft, Silhouette } from "../../models/aircraft";
-import { SECOND_MS, type Timestamp } from "../../models/time";
+import { DAY_MS, SECOND_MS, type Timestamp } from "../../models/time";
 import {
   findOperator,
   parseTypeDescription,
@@ -97,7 +97,8 @@ export function parseAircraftRecord(
   const { lat, lon } = record;
   if (lat === undefined && lon === undefined) return "unpositioned";
   if (typeof lat !== "number" || typeof lon !== "number") return "malformed";
-  if (!isValidCoordinate({ lat, lon })) return "malformed";
+  const positionAgeMs = (readNumber(record.seen_pos) ?? readNumber(record.seen) ?? 0) * SECOND_MS;
+  if (!isValidCoordinate({ lat, lon }) || Math.abs(positionAgeMs) > DAY_MS) return "malformed";
 
   const isMilitary = ((readNumber(record.dbFlags) ?? 0) & MILITARY_FLAG) !== 0;
   const callsign = readCallsign(record.flight);
@@ -105,7 +106,6 @@ export function parseAircraftRecord(
   const typeCode = readText(record.t);
   const type = readType(typeCode, record);
   const squawk = readSquawk(record.squawk);
-  const positionAgeSeconds = readNumber(record.seen_pos) ?? readNumber(record.seen) ?? 0;
 
   return {
     hex,
@@ -129,6 +129,6 @@ export function parseAircraftRecord(
     squawk,
     isMilitary,
     isEmergency: getSquawkMeaning(squawk) !== undefined,
-    seenAt: Math.round(generatedAt - positionAgeSeconds * SECOND_MS),
+    seenAt: Math.round(generatedAt - positionAgeMs),
   };
 }
