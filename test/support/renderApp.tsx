@@ -5,6 +5,7 @@ import App from "../../src/App";
 import { createMapboxSurface } from "../../src/services/device/MapboxSurface";
 import { recreateServices } from "./createTestServices";
 import { TEST_START_AT } from "./factories";
+import { resetNativeMap, settleNativeMap } from "./nativeMap";
 
 /** Call at the top of a test file that renders the app. */
 export function installFakeClock(startAt = TEST_START_AT) {
@@ -18,6 +19,7 @@ export async function advanceTime(durationMs) {
   do {
     const stepMs = Math.min(remainingMs, 1_000);
     await act(() => jest.advanceTimersByTimeAsync(stepMs));
+    await settleNativeMap();
     remainingMs -= stepMs;
   } while (remainingMs > 0);
 }
@@ -29,8 +31,12 @@ export async function skipTime(durationMs) {
 }
 
 /** Renders the real app with `MapboxSurface` and lets the first polls complete. */
-export async function renderApp(services, { mapboxToken = "pk.test" } = {}) {
+export async function renderApp(
+  services,
+  { mapboxToken = "pk.test", isStyleReachable = true } = {},
+) {
   AppState.addEventListener.mockClear();
+  resetNativeMap({ isStyleReachable });
   render(<App services={{ MapSurface: createMapboxSurface(mapboxToken), ...services }} />);
   await advanceTime(0);
   await advanceTime(100);

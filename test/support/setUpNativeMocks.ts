@@ -11,3 +11,7 @@ jest.mock(
 
 // The test renderer has no native handles, and the sheet warns when its scroll view has none.
 jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
+
+// Mapbox's Jest mock omits this event type, which the native modules export.
+jest.requireActual("react-native").NativeModules.RNMBXModule.EventTypes.CameraChanged =
+  "CameraChanged";

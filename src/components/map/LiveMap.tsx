@@ -1,10 +1,72 @@
-// SKELETON
-import type { ReactElement } from "react";
+import type { Feature } from "geojson";
+import { useCallback, type ReactElement } from "react";
+
+import { useRuntime } from "../../hooks/useRuntime";
+import { useSheetHeight } from "../../hooks/useSheetHeight";
+import { useSetting, useStore } from "../../hooks/useStore";
+import { findPressTarget } from "../../lib/mapLayers/pressTarget";
+import type { MapStatus } from "../../models/camera";
 import type { Coordinate } from "../../models/geo";
+import { useMapCamera } from "./useMapCamera";
+import { useMapShapes } from "./useMapShapes";
+
+const CLUSTER_ZOOM_STEP = 2;
+
 interface LiveMapProps {
+  /** The height of an open sheet other than the selection's; the attribution stays above it. */
+  coveredHeight?: number;
   onLongPress: (coordinate: Coordinate) => void;
 }
 
-export default function LiveMap(_props: LiveMapProps): ReactElement | null {
-  return null;
+/** Connects the map surface to the stores. It does not render when the data or the camera move. */
+export default function LiveMap({ coveredHeight = 0, onLongPress }: LiveMapProps): ReactElement {
+  const { services, stores } = useRuntime();
+  const { MapSurface, haptics } = services;
+  const shapes = useMapShapes();
+  const camera = useMapCamera();
+  const sheetHeight = useSheetHeight();
+  const mapStyle = useSetting("mapStyle");
+  const isTerrainPreviewOn = useStore("map", (state) => state.isTerrainPreviewOn);
+  const isOnline = useStore("device", (state) => state.isOnline);
+  const hasSelection = useStore("selection", (state) => state.selection !== undefined);
+
+  const handleStatusChange = useCallback(
+    (status: MapStatus) => stores.map.setState({ status }),
+    [stores],
+  );
+
+  function handlePress(coordinate: Coordinate, features: readonly Feature[]): void {
+    const { select, clearSelection } = stores.selection.getState();
+    const target = findPressTarget(features, coordinate);
+    if (!target) {
+      clearSelection();
+    } else if (target.selection) {
+      haptics.play("selection");
+      select(target.selection);
+      stores.map.setState({ cameraTarget: { center: target.coordinate } });
+    } else {
+      clearSelection();
+      const zoom = (stores.map.getState().viewport?.zoom ?? 0) + CLUSTER_ZOOM_STEP;
+      stores.map.setState({ cameraTarget: { center: target.coordinate, zoom } });
+    }
+  }
+
+  function handleLongPress(coordinate: Coordinate): void {
+    haptics.play("impact");
+    onLongPress(coordinate);
+  }
+
+  return (
+    <MapSurface
+      mapStyle={isTerrainPreviewOn ? "terrain3d" : mapStyle}
+      shapes={shapes}
+      cameraMoves={camera.moves}
+      ornamentInset={hasSelection ? sheetHeight : coveredHeight}
+      isOnline={isOnline}
+      onStatusChange={handleStatusChange}
+      onCameraChange={camera.handleCameraChange}
+      onPress={handlePress}
+      onLongPress={handleLongPress}
+    />
+  );
 }

@@ -1,0 +1,80 @@
+import { Asset } from "expo-asset";
+import { Map as MapLibreMap, type LayerSpecification, type StyleSpecification } from "maplibre-gl";
+
+import { EMPTY_SHAPE } from "../../../src/lib/mapLayers/features";
+import { MARKER_IMAGES } from "../../../src/lib/mapLayers/markerImages";
+import { hasText, LAYERS_BY_SOURCE, SOURCE_IDS } from "../../../src/lib/mapLayers/sources";
+import type { CameraMove } from "../../../src/models/camera";
+import type { MapStyle } from "../../../src/models/settings";
+import { MAP_COLORS } from "../../../src/theme/colors";
+import { createBaseLayers, LABEL_FONTS, RELIEF_IMAGE_ID } from "./baseLayers";
+import { createBaseSources } from "./baseSources";
+import { createReliefTexture } from "./reliefTexture";
+
+function createMarkerLayers(): LayerSpecification[] {
+  return SOURCE_IDS.flatMap((source) =>
+    LAYERS_BY_SOURCE[source].map((layer) => {
+      const font = hasText(layer) ? { "text-font": LABEL_FONTS } : {};
+      return { ...layer, source, layout: { ...layer.layout, ...font } } as LayerSpecification;
+    }),
+  );
+}
+
+/** The style names no glyph URL, so MapLibre draws text with the browser's fonts. */
+function createStyle(mapStyle: MapStyle): StyleSpecification {
+  const markerSources = SOURCE_IDS.map((id) => [id, { type: "geojson", data: EMPTY_SHAPE }]);
+  return {
+    version: 8,
+    // Mapbox flattens its globe over the same zooms.
+    projection: {
+      type: ["interpolate", ["linear"], ["zoom"], 5, "vertical-perspective", 6, "mercator"],
+    },
+    sky: { "atmosphere-blend": 0, "sky-color": MAP_COLORS.upperAtmosphere },
+    sources: { ...createBaseSources(), ...Object.fromEntries(markerSources) },
+    layers: [...createBaseLayers(mapStyle), ...createMarkerLayers()],
+  };
+}
+
+export function createPreviewMap(container: HTMLElement, mapStyle: MapStyle): MapLibreMap {
+  return new MapLibreMap({
+    container,
+    style: createStyle(mapStyle),
+    attributionControl: false,
+    fadeDuration: 0,
+    maxPitch: 70,
+  });
+}
+
+export async function addImages(map: MapLibreMap): Promise<void> {
+  map.addImage(RELIEF_IMAGE_ID, createReliefTexture());
+  await Promise.all(
+    Object.entries(MARKER_IMAGES).map(async ([name, { image, sdf }]) => {
+      const { data } = await map.loadImage(Asset.fromModule(image).uri);
+      map.addImage(name, data, {
+        sdf,
+        pixelRatio: data.width / (Asset.fromModule(image).width ?? data.width),
+      });
+    }),
+  );
+}
+
+export function applyBaseStyle(map: MapLibreMap, mapStyle: MapStyle): void {
+  for (const { id, paint = {} } of createBaseLayers(mapStyle)) {
+    for (const [name, value] of Object.entries(paint)) map.setPaintProperty(id, name, value);
+  }
+}
+
+export function applyCameraMove(map: MapLibreMap, move: CameraMove): void {
+  const options = {
+    center: move.center ?? map.getCenter(),
+    zoom: move.zoom ?? map.getZoom(),
+    pitch: move.pitchDeg ?? map.getPitch(),
+    bearing: move.bearingDeg ?? map.getBearing(),
+    padding: { ...move.padding, left: 0, right: 0 },
+    duration: move.durationMs,
+  };
+  if (move.durationMs === 0) map.jumpTo(options);
+  else if (move.curve === "fly") map.flyTo(options);
+  else if (move.curve === "ease") map.easeTo(options);
+  else map.easeTo({ ...options, easing: (progress) => progress });
+}

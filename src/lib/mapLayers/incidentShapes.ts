@@ -1,0 +1,88 @@
+import { GLOBE_ZOOM_THRESHOLD } from "../../models/camera";
+import { getSeverityRank, isSerious, SEVERITIES, type Incident } from "../../models/incident";
+import { clusterMarkers } from "./clusters";
+import { cullMarkers, thinMarkers, type DrawRegion } from "./drawRegion";
+import {
+  createPoint,
+  createShape,
+  type FeatureProperties,
+  type PointFeature,
+  type Shape,
+} from "./features";
+
+const CLUSTER_RADIUS = 36;
+/** From this zoom every incident has its own marker. */
+const MIN_UNCLUSTERED_ZOOM = 14;
+const DOT_CELL_SIZE = 10;
+const MAX_DISPLAYED_COUNT = 99;
+
+export interface IncidentShapes {
+  incidentDots: Shape;
+  incidents: Shape;
+  clusterLabels: Shape;
+  /** The emergencies and the selected incident: never clustered, and drawn above the rest. */
+  pinnedIncidents: Shape;
+}
+
+export function sortMostSevereFirst(incidents: readonly Incident[]): Incident[] {
+  // One pass per level is several times faster on Hermes than a comparison sort.
+  return [...SEVERITIES]
+    .reverse()
+    .flatMap((severity) => incidents.filter((incident) => incident.severity === severity));
+}
+
+function createMarker(incident: Incident, flags?: FeatureProperties): PointFeature {
+  const properties = {
+    incidentId: incident.id,
+    category: incident.category,
+    rank: getSeverityRank(incident.severity),
+  };
+  return createPoint(incident, flags ? { ...properties, ...flags } : properties);
+}
+
+function formatCount(count: number): string {
+  return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
+}
+
+/** A cluster is drawn as its most severe incident, with a `count`. */
+export function buildIncidentShapes(
+  incidents: readonly Incident[],
+  region: DrawRegion,
+  selectedIncident: Incident | undefined,
+): IncidentShapes {
+  const isGlobe = region.zoom < GLOBE_ZOOM_THRESHOLD;
+  const pinnedMarkers: PointFeature[] = [];
+  const dotIncidents: Incident[] = [];
+  const discIncidents: Incident[] = [];
+  const nearbyIncidents = cullMarkers(
+    incidents,
+    region,
+    ({ severity }) => severity === "emergency",
+  );
+  sortMostSevereFirst(nearbyIncidents).forEach((incident) => {
+    if (incident.id === selectedIncident?.id) return;
+    if (incident.severity === "emergency") pinnedMarkers.push(createMarker(incident));
+    else if (isSerious(incident.severity)) discIncidents.push(incident);
+    else if (incident.isRoutine || isGlobe) dotIncidents.push(incident);
+    else discIncidents.push(incident);
+  });
+  if (selectedIncident) pinnedMarkers.push(createMarker(selectedIncident, { isSelected: true }));
+
+  const clusters =
+    region.zoom < MIN_UNCLUSTERED_ZOOM
+      ? clusterMarkers(discIncidents, region.zoom, CLUSTER_RADIUS)
+      : discIncidents.map((leader) => ({ leader, count: 1 }));
+  const dots = thinMarkers(dotIncidents, region.zoom, DOT_CELL_SIZE, () => false);
+  return {
+    incidentDots: createShape(dots.map((incident) => createMarker(incident))),
+    incidents: createShape(
+      clusters.map(({ leader, count }) => createMarker(leader, count > 1 ? { count } : undefined)),
+    ),
+    clusterLabels: createShape(
+      clusters
+        .filter(({ count }) => count > 1)
+        .map(({ leader, count }) => createPoint(leader, { label: formatCount(count) })),
+    ),
+    pinnedIncidents: createShape(pinnedMarkers),
+  };
+}

@@ -1,0 +1,159 @@
+import memoizeOne from "memoize-one";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { MAX_EXTRAPOLATION_MS } from "../lib/aircraft/motion";
+import {
+  buildAircraftShapes,
+  buildTrailShape,
+  getDrawnPosition,
+  planAircraft,
+  type AircraftPlan,
+} from "../lib/mapLayers/aircraftShapes";
+import { buildAreaShape } from "../lib/mapLayers/areaShapes";
+import {
+  buildAlertRingShape,
+  buildCoverageShape,
+  buildNightShape,
+} from "../lib/mapLayers/circleShapes";
+import { getDrawRegion, type DrawRegion } from "../lib/mapLayers/drawRegion";
+import { EMPTY_SHAPE } from "../lib/mapLayers/features";
+import { buildIncidentShapes } from "../lib/mapLayers/incidentShapes";
+import { MAX_NIGHT_ZOOM } from "../lib/mapLayers/layers/spacecraftLayers";
+import { buildSavedLocationShape, buildUserShape } from "../lib/mapLayers/locationShapes";
+import { SOURCE_IDS, type MapShapes } from "../lib/mapLayers/sources";
+import {
+  buildGroundTrackShape,
+  buildSpacecraftShapes,
+  buildStarlinkShape,
+} from "../lib/mapLayers/spacecraftShapes";
+import { getSubsolarPoint } from "../lib/orbit/sun";
+import type { TrailPoint } from "../models/aircraft";
+import type { Incident } from "../models/incident";
+import { MINUTE_MS, type Timestamp } from "../models/time";
+import type { Unsubscribe } from "../services/Unsubscribe";
+import type { IncidentState } from "./incidentStore";
+import type { Stores } from "./stores";
+
+export interface MapShapeSource {
+  shapes: StoreApi<MapShapes>;
+  /** Keeps `shapes` up to date until the result is called. */
+  start(): Unsubscribe;
+}
+
+/** Searches hidden feeds too, since an alert can open an incident whose layer is off. */
+function findIncident(
+  incidentsByFeed: IncidentState["incidentsByFeed"],
+  incidentId: string | undefined,
+): Incident | undefined {
+  if (incidentId === undefined) return undefined;
+  return Object.values(incidentsByFeed)
+    .flat()
+    .find((incident) => incident.id === incidentId);
+}
+
+function buildSelectedTrail(
+  plan: AircraftPlan,
+  trail: readonly TrailPoint[],
+  displayAt: Timestamp | undefined,
+): MapShapes["trail"] {
+  const selectedAircraft = plan.aircraft.find(({ hex }) => hex === plan.selectedHex);
+  if (!selectedAircraft) return EMPTY_SHAPE;
+  return buildTrailShape(trail, getDrawnPosition(selectedAircraft, displayAt));
+}
+
+/** Derives the map's sources from `stores`. Each is rebuilt only when its own inputs change. */
+export function createMapShapeSource(stores: Stores): MapShapeSource {
+  const emptyShapes = Object.fromEntries(SOURCE_IDS.map((id) => [id, EMPTY_SHAPE])) as MapShapes;
+  const shapes = createStore<MapShapes>(() => emptyShapes);
+  const memoized = {
+    planAircraft: memoizeOne(planAircraft),
+    findIncident: memoizeOne(findIncident),
+    buildAircraftShapes: memoizeOne(buildAircraftShapes),
+    buildSelectedTrail: memoizeOne(buildSelectedTrail),
+    buildCoverageShape: memoizeOne(buildCoverageShape),
+    buildIncidentShapes: memoizeOne(buildIncidentShapes),
+    buildAreaShape: memoizeOne(buildAreaShape),
+    buildSpacecraftShapes: memoizeOne(buildSpacecraftShapes),
+    buildStarlinkShape: memoizeOne(buildStarlinkShape),
+    buildGroundTrackShape: memoizeOne(buildGroundTrackShape),
+    buildNightShapeAt: memoizeOne((at: Timestamp) => buildNightShape(getSubsolarPoint(at))),
+    buildUserShape: memoizeOne(buildUserShape),
+    buildAlertRingShape: memoizeOne(buildAlertRingShape),
+    buildSavedLocationShape: memoizeOne(buildSavedLocationShape),
+  };
+  let lastRegion: DrawRegion | undefined;
+
+  function getAircraftShapes(region: DrawRegion): Partial<MapShapes> {
+    const state = stores.aircraft.getState();
+    const { selection } = stores.selection.getState();
+    const selectedHex = selection?.kind === "aircraft" ? selection.hex : undefined;
+    const plan = memoized.planAircraft(state.aircraft, region, selectedHex);
+    // No marker moves after this time, so a stalled feed causes no further update.
+    const motionEndsAt = (state.lastSuccessAt ?? Infinity) + MAX_EXTRAPOLATION_MS;
+    const { nowMs } = stores.clock.getState();
+    const displayAt = plan.isMoving ? Math.min(nowMs, motionEndsAt) : undefined;
+    const isFaded = state.lastError !== undefined || !stores.device.getState().isOnline;
+    return {
+      ...memoized.buildAircraftShapes(plan, displayAt, isFaded),
+      trail: memoized.buildSelectedTrail(plan, state.selectedTrail, displayAt),
+      coverage: memoized.buildCoverageShape(state.limitedCoverage),
+    };
+  }
+
+  function getIncidentShapes(region: DrawRegion): Partial<MapShapes> {
+    const { visibleIncidents, incidentsByFeed } = stores.incidents.getState();
+    const { selection } = stores.selection.getState();
+    const selectedId = selection?.kind === "incident" ? selection.incidentId : undefined;
+    const selectedIncident = memoized.findIncident(incidentsByFeed, selectedId);
+    return {
+      ...memoized.buildIncidentShapes(visibleIncidents, region, selectedIncident),
+      incidentAreas: memoized.buildAreaShape(visibleIncidents, region),
+    };
+  }
+
+  function getSpaceShapes(region: DrawRegion): Partial<MapShapes> {
+    const { positions, starlinkMarkers, groundTracks } = stores.spacecraft.getState();
+    const { selection } = stores.selection.getState();
+    const { nowMs } = stores.clock.getState();
+    const selectedId = selection?.kind === "spacecraft" ? selection.noradId : undefined;
+    const isNightShown = region.zoom < MAX_NIGHT_ZOOM;
+    return {
+      ...memoized.buildSpacecraftShapes(positions, selectedId),
+      starlink: memoized.buildStarlinkShape(starlinkMarkers),
+      groundTracks: memoized.buildGroundTrackShape(groundTracks),
+      night: isNightShown ? memoized.buildNightShapeAt(nowMs - (nowMs % MINUTE_MS)) : EMPTY_SHAPE,
+    };
+  }
+
+  function getLocationShapes(): Partial<MapShapes> {
+    const { position } = stores.location.getState();
+    const { savedLocations } = stores.settings.getState().settings;
+    const savedLocationShape = memoized.buildSavedLocationShape(savedLocations);
+    return {
+      user: memoized.buildUserShape(position),
+      alertRing: memoized.buildAlertRingShape(position),
+      savedLocations: savedLocationShape,
+      savedLocationLabels: savedLocationShape,
+    };
+  }
+
+  function updateShapes(): void {
+    const { viewport } = stores.map.getState();
+    if (!viewport) return;
+    lastRegion = getDrawRegion(viewport, lastRegion);
+    shapes.setState({
+      ...getAircraftShapes(lastRegion),
+      ...getIncidentShapes(lastRegion),
+      ...getSpaceShapes(lastRegion),
+      ...getLocationShapes(),
+    });
+  }
+
+  function start(): Unsubscribe {
+    updateShapes();
+    const subscriptions = Object.values(stores).map((store) => store.subscribe(updateShapes));
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  return { shapes, start };
+}
