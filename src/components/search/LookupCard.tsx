@@ -17,7 +17,7 @@ import RowGroup from "../ui/RowGroup";
 import Touchable from "../ui/Touchable";
 import SearchResultRow from "./SearchResultRow";
 
-const OFFLINE_TEXT = "Needs a connection. Reconnect to check.";
+const OFFLINE_TEXT = "Needs a connection";
 
 interface LookupCardProps {
   lookup: AircraftLookup;

@@ -1,6 +1,6 @@
 import Siren from "lucide-react-native/icons/siren";
 import { useMemo, type ReactElement } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { AircraftLookup } from "../../hooks/useAircraftLookup";
@@ -10,6 +10,7 @@ import { getResultKey, SEARCH_KINDS } from "../../lib/search/searchResults";
 import { listSuggestions } from "../../lib/search/suggestions";
 import { SPACING } from "../../theme/layout";
 import Row from "../ui/Row";
+import RowGroup from "../ui/RowGroup";
 import GroupHeader from "./GroupHeader";
 import LookupCard from "./LookupCard";
 import { KIND_DETAILS } from "./searchKinds";
@@ -52,19 +53,21 @@ export default function SearchSuggestions({
       {suggestions.map((result) => (
         <SearchResultRow key={`${result.kind}:${getResultKey(result)}`} result={result} />
       ))}
-      <GroupHeader title="What you can search" />
-      {SEARCH_KINDS.map((kind) => {
-        const { label, hint, icon } = KIND_DETAILS[kind];
-        return (
-          <Row
-            key={kind}
-            icon={icon}
-            iconColor={theme.mutedForeground}
-            title={label}
-            subtitle={hint}
-          />
-        );
-      })}
+      <View style={styles.help}>
+        <RowGroup title="What you can search">
+          {SEARCH_KINDS.map((kind) => {
+            const { label, hint, icon } = KIND_DETAILS[kind];
+            const iconColor = theme.mutedForeground;
+            return (
+              <Row key={kind} icon={icon} iconColor={iconColor} title={label} subtitle={hint} />
+            );
+          })}
+        </RowGroup>
+      </View>
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  help: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xl },
+});
