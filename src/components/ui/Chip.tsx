@@ -46,7 +46,7 @@ export default function Chip({
     >
       <View style={[styles.chip, { backgroundColor: isSelected ? PALETTE.accent : theme.muted }]}>
         {Icon && <Icon color={color} size={15} />}
-        <Text variant="label" style={{ color }}>
+        <Text variant="label" style={[styles.label, { color }]}>
           {label}
         </Text>
       </View>
@@ -56,6 +56,7 @@ export default function Chip({
 
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+  label: { flexShrink: 1 },
   chip: {
     flexDirection: "row",
     alignItems: "center",
