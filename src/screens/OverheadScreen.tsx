@@ -45,6 +45,7 @@ export default function OverheadScreen(): ReactElement {
           label="Airborne only"
           isSelected={isAirborneOnly}
           onPress={() => setIsAirborneOnly(!isAirborneOnly)}
+          style={styles.groundChip}
         />
       }
     >
@@ -54,5 +55,6 @@ export default function OverheadScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  groundChip: { maxWidth: "48%" },
   content: { flexGrow: 1 },
 });

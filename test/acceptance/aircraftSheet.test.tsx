@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { getMapCamera, moveCamera, pressMarker } from "../support/mapControls";
 import {
   createNearbyRecord,
   createServicesWithTraffic,
@@ -34,6 +35,20 @@ describe("opening", () => {
 
     expect(screen.getByLabelText("Map tab")).toBeSelected();
     expect(screen.getByText("Look north-east, 35° up · 4.2 km away")).toBeOnTheScreen();
+  });
+
+  it("centres the map on the aircraft of the row", async () => {
+    await openSheet({ lat: -33.8, lon: 151.05 });
+
+    expect(getMapCamera().center).toEqual({ lat: -33.8, lon: 151.05 });
+  });
+
+  it("opens from a map marker", async () => {
+    await renderApp(createServicesWithTraffic([createNearbyRecord()]));
+
+    await pressMarker({ hex: "7c6b2d" });
+
+    expectFields(["Registration: VH-OQA"]);
   });
 
   it("closes with its close button", async () => {
@@ -194,6 +209,25 @@ describe("actions", () => {
     await pressControl("Follow");
     expect(screen.getByLabelText("Follow")).toBeSelected();
     await pressControl("Follow");
+
+    expect(screen.getByLabelText("Follow")).not.toBeSelected();
+  });
+
+  it("moves the map with a followed aircraft", async () => {
+    const services = await openSheet();
+    await pressControl("Follow");
+    setTraffic(services, [createNearbyRecord({ lat: -33.85, lon: 151.2 })]);
+
+    await advanceTime(11_000);
+
+    expect(getMapCamera().center).toEqual({ lat: -33.85, lon: 151.2 });
+  });
+
+  it("stops following when the user pans", async () => {
+    await openSheet();
+    await pressControl("Follow");
+
+    await moveCamera({ center: { lat: -34, lon: 151 } });
 
     expect(screen.getByLabelText("Follow")).not.toBeSelected();
   });

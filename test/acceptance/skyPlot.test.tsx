@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import * as quantities from "../../src/lib/format/quantities";
 import { createNearbyRecord, createServicesWithTraffic } from "../support/nearbyAircraft";
+import { createOmmRecord, setElements } from "../support/orbits";
 import {
   advanceTime,
   installFakeClock,
@@ -36,6 +37,36 @@ describe("markers", () => {
 
     expect(screen.getByText("Below the horizon, to the north-east")).toBeOnTheScreen();
     expect(screen.queryByLabelText(/^Sky plot: QFA12/)).toBeNull();
+  });
+});
+
+describe("during a pass of the ISS", () => {
+  function createServicesDuringPass(settings = {}) {
+    jest.setSystemTime(Date.parse("2027-01-11T02:22:00Z"));
+    const services = createServicesWithTraffic([createNearbyRecord()], settings);
+    setElements(services, "stations", [createOmmRecord()]);
+    return services;
+  }
+
+  it("shows the station beside the aircraft", async () => {
+    await renderPlot(createServicesDuringPass());
+
+    expect(screen.getByLabelText(/^Sky plot: ISS. Look .*, 50° up$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Sky plot: QFA12/)).toBeOnTheScreen();
+  });
+
+  it("opens the sheet of the tapped station", async () => {
+    await renderPlot(createServicesDuringPass());
+
+    await pressControl(/^Sky plot: ISS/);
+
+    expect(screen.getByLabelText(/25544/)).toBeOnTheScreen();
+  });
+
+  it("omits the station while the spacecraft layer is off", async () => {
+    await renderPlot(createServicesDuringPass({ layers: { spacecraft: false } }));
+
+    expect(screen.queryByLabelText(/^Sky plot: ISS/)).toBeNull();
   });
 });
 

@@ -1,6 +1,7 @@
-import { createAircraftBody, createAircraftRecord } from "../../dev/fakes/aircraft/aircraftBody";
+import { createAircraftRecord } from "../../dev/fakes/aircraft/aircraftBody";
 import { SIMULATED_USER } from "../../dev/scenarios";
 import { getDestination } from "../../src/lib/geo/sphere";
+import { setAircraftFeed } from "./aircraftFeed";
 import { createTestServices } from "./createTestServices";
 
 /** Returns the record of QFA12 near the user. It has no speed, so its direction stays constant. */
@@ -15,7 +16,7 @@ export function createNearbyRecord({
 
 /** Makes the primary aircraft provider answer every query with `records`. */
 export function setTraffic(services, records) {
-  services.httpClient.setResponse("adsb.fi", () => createAircraftBody(records));
+  setAircraftFeed(services, records, "adsb.fi");
 }
 
 export function createServicesWithTraffic(records, settings = {}) {

@@ -24,7 +24,7 @@ export default function AltitudeGraph(): ReactElement {
     return (
       <Card style={styles.card}>
         <Text variant="secondary" tone="mutedForeground">
-          The graph starts once this aircraft has reported two altitudes in flight.
+          A graph needs two altitudes reported in flight.
         </Text>
       </Card>
     );

@@ -57,11 +57,10 @@ export default memo(function OverheadListRow({
       onPress={onPress}
       icon={<AircraftTile aircraft={aircraft} size={46} />}
     >
-      <View style={styles.line}>
-        <View style={styles.name}>
-          <Text variant="cardTitle">{name}</Text>
-          <AircraftBadges aircraft={aircraft} />
-        </View>
+      <View style={styles.wrappingLine}>
+        <Text variant="cardTitle" style={styles.leadingText}>
+          {name}
+        </Text>
         <Text isTabular variant="stat">
           {distance}
         </Text>
@@ -116,9 +115,12 @@ function SightingButton({
           {icon}
           <View style={styles.texts}>
             {children}
-            <Text isTabular variant="label">
-              {direction}
-            </Text>
+            <View style={styles.wrappingLine}>
+              <Text isTabular variant="label" style={styles.leadingText}>
+                {direction}
+              </Text>
+              <AircraftBadges aircraft={aircraft} />
+            </View>
           </View>
         </View>
         {approach !== undefined && (
@@ -145,7 +147,8 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   line: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
-  name: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+  wrappingLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.xs },
+  leadingText: { flexGrow: 1, flexShrink: 1 },
   flexibleText: { flex: 1 },
   approach: {
     flexDirection: "row",

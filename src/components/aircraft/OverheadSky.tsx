@@ -1,6 +1,7 @@
 import Navigation from "lucide-react-native/icons/navigation-2";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useCompassRotation } from "../../hooks/useCompassRotation";
 import { useTheme } from "../../hooks/useTheme";
@@ -12,8 +13,10 @@ import SkyPlot, { type SkyMarker } from "../sky/SkyPlot";
 import Text from "../ui/Text";
 import { useSkyMarkers } from "./useSkyMarkers";
 
-// The rest of the height keeps the first rows of the list visible on a small phone.
-const PLOT_HEIGHT_FRACTION = 0.37;
+// The header, the chips, two rows and the tab bar, which stay visible on a small phone.
+const SURROUNDING_HEIGHT = 396;
+const MIN_PLOT_SIZE = 200;
+const MAX_PLOT_SIZE = 312;
 
 interface OverheadSkyProps {
   rows: readonly OverheadRow[];
@@ -29,8 +32,10 @@ export default function OverheadSky({ rows, observer }: OverheadSkyProps): React
 function CompassPlot({ markers }: { markers: readonly SkyMarker[] }): ReactElement {
   const theme = useTheme();
   const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const rotationDeg = useCompassRotation();
-  const size = Math.round(Math.min(width - 2 * SPACING.lg, height * PLOT_HEIGHT_FRACTION));
+  const freeHeight = height - insets.top - insets.bottom - SURROUNDING_HEIGHT;
+  const size = Math.min(Math.max(freeHeight, MIN_PLOT_SIZE), MAX_PLOT_SIZE, width - 2 * SPACING.lg);
   const facing = rotationDeg === undefined ? undefined : getCompassPoint(rotationDeg);
   return (
     <View style={styles.container}>

@@ -60,7 +60,14 @@ export default function SkyPlot({
     ...projectLookAngles(lookAngles, horizonRadius, rotationDeg),
     label,
   }));
-  const { markerLayouts, occupiedBoxes } = layOutMarkers(rotatedMarkers, horizonRadius);
+  const rotatedPath = path?.map((lookAngles) =>
+    projectLookAngles(lookAngles, horizonRadius, rotationDeg),
+  );
+  const { markerLayouts, occupiedBoxes } = layOutMarkers(
+    rotatedMarkers,
+    horizonRadius,
+    rotatedPath,
+  );
   const ringLabels = listRingLabels(horizonRadius).filter(
     ({ box }) => !occupiedBoxes.some((occupiedBox) => areOverlapping(box, occupiedBox)),
   );

@@ -28,7 +28,7 @@ export interface MarkerLayout {
 export interface PlotLayout {
   /** In the order of the markers. */
   markerLayouts: MarkerLayout[];
-  /** Every icon and label, relative to the centre of the plot. */
+  /** Every icon, label and line segment, relative to the centre of the plot. */
   occupiedBoxes: Box[];
 }
 
@@ -41,6 +41,18 @@ export function areOverlapping(first: Box, second: Box): boolean {
 
 function getIconBox({ x, y }: PlotPoint): Box {
   return { x, y, width: MARKER_ICON_SIZE, height: MARKER_ICON_SIZE };
+}
+
+function listSegmentBoxes(line: readonly PlotPoint[]): Box[] {
+  return line.map((end, index) => {
+    const start = line[index - 1] ?? end;
+    return {
+      x: (start.x + end.x) / 2,
+      y: (start.y + end.y) / 2,
+      width: Math.abs(end.x - start.x),
+      height: Math.abs(end.y - start.y),
+    };
+  });
 }
 
 function isInsideCircle({ x, y, width, height }: Box, radius: number): boolean {
@@ -62,9 +74,13 @@ function listLabelCandidates(label: string): Box[] {
 
 /**
  * Lays out `markers` so that no icon or label covers another and every label is within
- * `maxRadius` of the centre. Earlier markers have priority.
+ * `maxRadius` of the centre and clear of `line`. Earlier markers have priority.
  */
-export function layOutMarkers(markers: readonly MarkerInput[], maxRadius: number): PlotLayout {
+export function layOutMarkers(
+  markers: readonly MarkerInput[],
+  maxRadius: number,
+  line: readonly PlotPoint[] = [],
+): PlotLayout {
   const iconMarkers: MarkerInput[] = [];
   for (const marker of markers) {
     const hasRoom = iconMarkers.every(
@@ -73,7 +89,7 @@ export function layOutMarkers(markers: readonly MarkerInput[], maxRadius: number
     if (hasRoom) iconMarkers.push(marker);
   }
 
-  const occupiedBoxes = iconMarkers.map(getIconBox);
+  const occupiedBoxes = [...iconMarkers.map(getIconBox), ...listSegmentBoxes(line)];
 
   function reserveLabelBox({ x, y, label }: MarkerInput): Box | undefined {
     for (const candidate of label ? listLabelCandidates(label) : []) {

@@ -49,6 +49,17 @@ describe("layOutMarkers", () => {
     expect(layout?.labelBox).toMatchObject({ x: 0, y: -19 });
   });
 
+  it("puts the label beside a marker on a vertical line", () => {
+    const line = [
+      { x: 0, y: -80 },
+      { x: 0, y: 80 },
+    ];
+
+    const [layout] = layOutMarkers([{ x: 0, y: 0, label: "QFA12" }], 100, line).markerLayouts;
+
+    expect(layout?.labelBox).toMatchObject({ x: 31, y: 0 });
+  });
+
   it("never overlaps two labels", () => {
     const axisArbitrary = fc.integer({ min: -70, max: 70 });
     const markersArbitrary = fc.array(
