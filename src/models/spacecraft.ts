@@ -30,8 +30,11 @@ export interface Spacecraft extends CatalogEntry {
   satrec: SatRec;
 }
 
-/** `daylight` includes civil twilight; `shadow` is a dark sky with an unlit spacecraft. */
-export type PassVisibility = "visible" | "daylight" | "shadow";
+/**
+ * `daylight` includes civil twilight; `shadow` is a dark sky with an unlit spacecraft; `faint` is
+ * a spacecraft that the eye cannot see in any sky.
+ */
+export type PassVisibility = "visible" | "daylight" | "shadow" | "faint";
 
 /** An interval with an elevation of 10° or more. */
 export interface Pass {

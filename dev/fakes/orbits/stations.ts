@@ -2,6 +2,7 @@ import { getDistanceKm } from "../../../src/lib/geo/sphere";
 import { createSpacecraft, type OmmRecord } from "../../../src/lib/orbit/omm";
 import { findPasses } from "../../../src/lib/orbit/passes";
 import { getPosition } from "../../../src/lib/orbit/propagation";
+import type { Pass } from "../../../src/models/spacecraft";
 import { DAY_MS, HOUR_MS, type Timestamp } from "../../../src/models/time";
 import { SIMULATED_USER } from "../../scenarios";
 import { createRandom } from "../random";
@@ -9,49 +10,56 @@ import { createOmm, type CircularOrbit } from "./createOmm";
 
 const EPOCH_AGE_MS = 5 * HOUR_MS;
 const CANDIDATE_COUNT = 3_000;
-// Close enough to be on the globe that faces the user, and too far for a pass in progress.
+// Close enough to be on the globe that faces the user, and too far for a pass within minutes.
 const MIN_START_DISTANCE_KM = 2_200;
-const MAX_START_DISTANCE_KM = 4_200;
+const MAX_START_DISTANCE_KM = 5_000;
 const MIN_PEAK_ELEVATION_DEG = 40;
 
-/** Returns whether `orbit` starts near the simulated user and gives a high visible pass. */
-function isShowcaseOrbit(orbit: CircularOrbit, startedAt: Timestamp): boolean {
-  const station = createSpacecraft(createOmm(1, "", "", orbit), { name: "", group: "station" });
-  const position = getPosition(station, startedAt);
-  const distanceKm = position ? getDistanceKm(position, SIMULATED_USER) : Infinity;
-  if (distanceKm < MIN_START_DISTANCE_KM || distanceKm > MAX_START_DISTANCE_KM) return false;
-  const passes = findPasses(station, SIMULATED_USER, startedAt, startedAt + DAY_MS);
-  const firstVisiblePass = passes.find(({ visibility }) => visibility === "visible");
-  return (
-    firstVisiblePass !== undefined &&
-    firstVisiblePass.peakElevationDeg >= MIN_PEAK_ELEVATION_DEG &&
-    passes.every(({ riseAt }) => riseAt > startedAt + HOUR_MS / 2)
-  );
-}
+/**
+ * Returns an orbit of `shape` that starts near the simulated user, and whose first visible pass
+ * within a day satisfies `acceptsPass`. Without such an orbit, an arbitrary one is returned.
+ */
+function findOrbit(
+  shape: Pick<CircularOrbit, "altitudeKm" | "inclinationDeg">,
+  startedAt: Timestamp,
+  acceptsPass: (firstVisiblePass: Pass | undefined) => boolean,
+): CircularOrbit {
+  const random = createRandom(shape.altitudeKm);
 
-function findIssOrbit(startedAt: Timestamp): CircularOrbit {
-  const random = createRandom(25544);
-  const createCandidate = (): CircularOrbit => ({
-    epochAt: startedAt - EPOCH_AGE_MS,
-    altitudeKm: 412,
-    inclinationDeg: 51.63,
-    nodeDeg: 360 * random(),
-    phaseDeg: 360 * random(),
-  });
+  function createCandidate(): CircularOrbit {
+    const epochAt = startedAt - EPOCH_AGE_MS;
+    return { ...shape, epochAt, nodeDeg: 360 * random(), phaseDeg: 360 * random() };
+  }
+
+  function isSuitable(orbit: CircularOrbit): boolean {
+    const station = createSpacecraft(createOmm(1, "", "", orbit), { name: "", group: "station" });
+    const position = getPosition(station, startedAt);
+    const distanceKm = position ? getDistanceKm(position, SIMULATED_USER) : Infinity;
+    if (distanceKm < MIN_START_DISTANCE_KM || distanceKm > MAX_START_DISTANCE_KM) return false;
+    const passes = findPasses(station, SIMULATED_USER, startedAt, startedAt + DAY_MS);
+    return (
+      passes.every(({ riseAt }) => riseAt > startedAt + HOUR_MS / 2) &&
+      acceptsPass(passes.find(({ visibility }) => visibility === "visible"))
+    );
+  }
+
   const candidates = Array.from({ length: CANDIDATE_COUNT }, createCandidate);
-  return candidates.find((orbit) => isShowcaseOrbit(orbit, startedAt)) ?? createCandidate();
+  return candidates.find(isSuitable) ?? createCandidate();
 }
 
 /** Docked craft and attached modules carry their station's elements, as they do at CelesTrak. */
 export function createStationRecords(startedAt: Timestamp): OmmRecord[] {
-  const iss = findIssOrbit(startedAt);
-  const tiangong = {
-    ...iss,
-    altitudeKm: 386,
-    inclinationDeg: 41.47,
-    nodeDeg: iss.nodeDeg + 70,
-    phaseDeg: iss.phaseDeg - 60,
-  };
+  const iss = findOrbit(
+    { altitudeKm: 412, inclinationDeg: 51.63 },
+    startedAt,
+    (pass) => pass !== undefined && pass.peakElevationDeg >= MIN_PEAK_ELEVATION_DEG,
+  );
+  // With no visible pass of its own, Tiangong leaves the Space tab's countdown to the ISS.
+  const tiangong = findOrbit(
+    { altitudeKm: 386, inclinationDeg: 41.47 },
+    startedAt,
+    (pass) => !pass,
+  );
   const approaching = { ...iss, altitudeKm: 405, phaseDeg: iss.phaseDeg - 25 };
   const released = { ...iss, altitudeKm: 370, phaseDeg: iss.phaseDeg + 140 };
   return [

@@ -13,6 +13,7 @@ import { SPACECRAFT_GROUP_LABELS } from "../../lib/format/spacecraft";
 import { findSpacecraft } from "../../lib/orbit/catalog";
 import { getPosition } from "../../lib/orbit/propagation";
 import type { Spacecraft } from "../../models/spacecraft";
+import { PALETTE } from "../../theme/colors";
 import ActionButton from "../ui/ActionButton";
 import Badge from "../ui/Badge";
 import Button from "../ui/Button";
@@ -24,7 +25,8 @@ import ReminderButton from "./ReminderButton";
 import SpacecraftFields from "./SpacecraftFields";
 import SpacecraftPassSection from "./SpacecraftPassSection";
 import SpacecraftStats from "./SpacecraftStats";
-import VisibilityBadge from "./VisibilityBadge";
+
+const PASSING_COLORS = { fill: PALETTE.accent, text: PALETTE.white };
 
 interface SpacecraftSheetProps {
   noradId: number;
@@ -77,7 +79,9 @@ function LoadedSheet({ spacecraft }: { spacecraft: Spacecraft }): ReactElement {
       badges={
         <>
           <Badge icon={Satellite} label={SPACECRAFT_GROUP_LABELS[spacecraft.group]} />
-          {nextPass && <VisibilityBadge visibility={nextPass.visibility} />}
+          {nextPass && nextPass.riseAt <= nowMs && (
+            <Badge label="Passing now" colors={PASSING_COLORS} />
+          )}
         </>
       }
       title={spacecraft.name}

@@ -19,6 +19,10 @@ export default function SpacecraftStats({ spacecraft }: SpacecraftStatsProps): R
   const position = useSpacecraftPosition(spacecraft.noradId);
   const altitude = position ? `${formatInteger(position.altitudeKm)} km` : MISSING_VALUE;
   const speed = position ? `${formatInteger(position.speedKmh)} km/h` : MISSING_VALUE;
+  // "34°S 151°E" fits one line of a tile on a small phone.
+  const coordinate = position
+    ? formatCoordinate(position, 0).replace(/° /g, "°").replace(",", "")
+    : MISSING_VALUE;
   return (
     <StatTiles
       stats={[
@@ -32,7 +36,7 @@ export default function SpacecraftStats({ spacecraft }: SpacecraftStatsProps): R
         {
           icon: MapPin,
           label: "Position",
-          value: position ? formatCoordinate(position, 0) : MISSING_VALUE,
+          value: coordinate,
         },
       ]}
     />

@@ -13,6 +13,14 @@ export const VISIBILITY_LABELS: Record<PassVisibility, string> = {
   visible: "Visible",
   daylight: "Daylight",
   shadow: "In shadow",
+  faint: "Too faint",
+};
+
+const VISIBILITY_SENTENCES: Record<PassVisibility, string> = {
+  visible: "Visible to the eye",
+  daylight: "The sky is too bright to see this pass",
+  shadow: "Not visible: it passes in the Earth's shadow",
+  faint: "Too far away to see without a telescope",
 };
 
 /** Returns "Today", "Tomorrow" or a weekday, in the device's time zone. */
@@ -42,12 +50,10 @@ export function listCountdownParts(durationMs: number): { value: string; unit: s
     { count: Math.floor((remainingMs % HOUR_MS) / MINUTE_MS), unit: "m" },
     { count: (remainingMs % MINUTE_MS) / SECOND_MS, unit: "s" },
   ];
-  return parts
-    .slice(remainingMs < HOUR_MS ? 1 : 0)
-    .map(({ count, unit }, index) => ({
-      value: String(count).padStart(index > 0 ? 2 : 1, "0"),
-      unit,
-    }));
+  return parts.slice(remainingMs < HOUR_MS ? 1 : 0).map(({ count, unit }, index) => ({
+    value: String(count).padStart(index > 0 ? 2 : 1, "0"),
+    unit,
+  }));
 }
 
 /** Groups `passes`, which are in order, by day. A pass in progress belongs to today. */
@@ -68,16 +74,13 @@ export function describePassDirections({ riseAzimuthDeg, setAzimuthDeg }: Pass):
 }
 
 export function describePassVisibility({ visibility, visibleInterval }: Pass): string {
-  if (!visibleInterval) {
-    return visibility === "daylight"
-      ? "The sky will be too bright to see it"
-      : "It will be in the Earth's shadow, so you won't see it";
-  }
+  const sentence = VISIBILITY_SENTENCES[visibility];
+  if (!visibleInterval) return sentence;
   const startTime = formatClockTime(visibleInterval.startAt);
   const endTime = formatClockTime(visibleInterval.endAt);
   return startTime === endTime
-    ? `Visible to the eye briefly at ${startTime}`
-    : `Visible to the eye from ${startTime} to ${endTime}`;
+    ? `${sentence} briefly at ${startTime}`
+    : `${sentence} from ${startTime} to ${endTime}`;
 }
 
 /** Returns the sheet's sentence for the first pass that has not ended. */

@@ -13,6 +13,8 @@ const WHOLE_GLOBE_MAX_ZOOM = 2.5;
 // A cubic grid with edge e cuts a surface of area a into about 1.5 a / e² cells.
 const CELLS_PER_SQUARED_EDGE = 1.5;
 const GRID_SCALE_STEP = 0.85;
+// Bounds the grid's memory when a small view contains a dense train of new satellites.
+const MAX_GRID_SCALE = 40;
 
 /** The part of the unit sphere whose dot product with `center` is at least `minCosine`. */
 interface SphericalCap {
@@ -58,7 +60,8 @@ function listSegmentsInCap(
 /** Groups by a cubic grid of `gridScale` cells per Earth radius, which needs no trigonometry. */
 function groupByCell(segments: readonly Segment[], gridScale: number, nowMs: Timestamp): Cluster[] {
   const cellsPerAxis = Math.ceil(2 * gridScale) + 1;
-  const clusterByCell = new Map<number, Cluster>();
+  const clusterByCell = new Array<Cluster | undefined>(cellsPerAxis ** 3);
+  const clusters: Cluster[] = [];
   for (const segment of segments) {
     if (!segment.isInOrbit) continue;
     const offsetMs = nowMs - segment.endAt;
@@ -66,11 +69,15 @@ function groupByCell(segments: readonly Segment[], gridScale: number, nowMs: Tim
     const row = ((segment.y + segment.yPerMs * offsetMs + 1) * gridScale) | 0;
     const layer = ((segment.z + segment.zPerMs * offsetMs + 1) * gridScale) | 0;
     const cell = (layer * cellsPerAxis + row) * cellsPerAxis + column;
-    const cluster = clusterByCell.get(cell);
-    if (cluster) cluster.count += 1;
-    else clusterByCell.set(cell, { firstMember: segment, count: 1 });
+    let cluster = clusterByCell[cell];
+    if (!cluster) {
+      cluster = { firstMember: segment, count: 0 };
+      clusterByCell[cell] = cluster;
+      clusters.push(cluster);
+    }
+    cluster.count += 1;
   }
-  return [...clusterByCell.values()];
+  return clusters;
 }
 
 function clusterSegments(
@@ -85,7 +92,8 @@ function clusterSegments(
       .map((firstMember) => ({ firstMember, count: 1 }));
   }
   // A whole number keeps the grid, and so the clusters, unchanged during a small pan.
-  let gridScale = Math.floor(Math.sqrt(maxCount / (CELLS_PER_SQUARED_EDGE * capArea)));
+  const fittingScale = Math.floor(Math.sqrt(maxCount / (CELLS_PER_SQUARED_EDGE * capArea)));
+  let gridScale = Math.min(MAX_GRID_SCALE, fittingScale);
   let clusters = groupByCell(segments, gridScale, nowMs);
   while (clusters.length > maxCount) {
     gridScale *= GRID_SCALE_STEP;

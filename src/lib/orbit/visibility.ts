@@ -23,6 +23,7 @@ export function assessVisibility(
   observer: Observer,
   { riseAt, peakAt, setAt }: Pick<Pass, "riseAt" | "peakAt" | "setAt">,
 ): Pick<Pass, "visibility" | "visibleInterval"> {
+  if (spacecraft.group === "gps") return { visibility: "faint" };
   const visibleTimes = listSampleTimes(riseAt, setAt, VISIBILITY_STEP_COUNT).filter(
     (sampleAt) => isSkyDark(observer, sampleAt) && isSpacecraftSunlit(spacecraft, sampleAt),
   );
