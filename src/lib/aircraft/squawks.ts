@@ -16,9 +16,8 @@ export function getSquawkMeaning(code: string | undefined): string | undefined {
 
 /** Reports the code and its meaning only: a corrupted message can produce any of these codes. */
 export function describeEmergency(aircraft: Aircraft): { title: string; message: string } {
-  const meaning = getSquawkMeaning(aircraft.squawk)?.toLowerCase();
   return {
     title: `${getAircraftName(aircraft)} is squawking ${aircraft.squawk}`,
-    message: `This is the code for ${meaning}. It can be sent in error.`,
+    message: `${getSquawkMeaning(aircraft.squawk)} code, unconfirmed`,
   };
 }
