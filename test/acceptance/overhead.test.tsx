@@ -47,7 +47,7 @@ describe("the list", () => {
       fartherRecord,
       createNearbyRecord({ hex: "7c0002", flight: "JST7", distanceKm: 1 }),
     ]);
-    await advanceTime(8_000);
+    await advanceTime(10_000);
 
     await openTab("Overhead");
 

@@ -6,7 +6,7 @@ import { useSetting, useStore } from "../../hooks/useStore";
 import { useTheme } from "../../hooks/useTheme";
 import { getAircraftName } from "../../lib/aircraft/names";
 import { formatAltitude, formatDistance, MISSING_VALUE } from "../../lib/format/quantities";
-import { getTypeName, getVerticalTrend } from "../../lib/sky/aircraftDetails";
+import { getTypeName, getVerticalTrend, type VerticalTrend } from "../../lib/sky/aircraftDetails";
 import { describeClosestApproach, describeDirection } from "../../lib/sky/sentences";
 import type { Aircraft } from "../../models/aircraft";
 import type { UserPosition } from "../../models/geo";
@@ -31,14 +31,12 @@ export default memo(function OverheadListRow({
   observer,
   onPress,
 }: OverheadListRowProps): ReactElement {
-  const theme = useTheme();
   const units = useSetting("units");
   const name = getAircraftName(aircraft);
   const typeName = getTypeName(aircraft);
   const distance = formatDistance(distanceKm, units);
   const altitude = formatAltitude(aircraft.altitudeFt, units);
   const trend = getVerticalTrend(aircraft);
-  const TrendIcon = trend && trend !== "level" && TREND_ICONS[trend];
   const summaryParts = [
     name,
     aircraft.isEmergency && "emergency",
@@ -74,7 +72,7 @@ export default memo(function OverheadListRow({
         >
           {typeName ?? MISSING_VALUE}
         </Text>
-        {TrendIcon && <TrendIcon color={theme.mutedForeground} size={14} strokeWidth={2.5} />}
+        {trend !== undefined && trend !== "level" && <TrendArrow trend={trend} />}
         <Text isTabular variant="secondary" tone="mutedForeground">
           {altitude}
         </Text>
@@ -82,6 +80,11 @@ export default memo(function OverheadListRow({
     </SightingButton>
   );
 });
+
+function TrendArrow({ trend }: { trend: VerticalTrend }): ReactElement {
+  const Icon = TREND_ICONS[trend];
+  return <Icon color={useTheme().mutedForeground} size={14} strokeWidth={2.5} />;
+}
 
 interface SightingButtonProps extends Omit<OverheadListRowProps, "distanceKm"> {
   summary: string;
