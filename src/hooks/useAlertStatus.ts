@@ -53,7 +53,8 @@ function useAlertProblems(): AlertProblem[] {
       .map(({ name }) => name ?? "you"),
     isBackgroundAvailable: alerts.isBackgroundAvailable,
     isOnline,
-    lastCheckAt: alerts.lastCheckAt,
+    lastCheckAt: alerts.checkTimes.lastCheckAt,
+    gapDurationMs: alerts.checkTimes.gapDurationMs,
     nowMs,
   });
 }

@@ -79,3 +79,11 @@ export interface Alert {
   /** True when the event was known at a lower level. */
   isUpgrade: boolean;
 }
+
+export interface CheckTimes {
+  /** The time of the newest data that a completed check examined. */
+  lastCheckAt?: Timestamp;
+  lastBackgroundCheckAt?: Timestamp;
+  /** The length of a long period without checks; cleared by the next background check. */
+  gapDurationMs?: number;
+}

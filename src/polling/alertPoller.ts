@@ -63,14 +63,14 @@ export function createAlertPoller({ services, stores }: PollerContext): AlertPol
   });
 
   async function loadStoredState(): Promise<void> {
-    const [times, incidents] = await repository.runExclusive(() =>
+    const [checkTimes = {}, incidents] = await repository.runExclusive(() =>
       Promise.all([repository.checkTimes.read(), repository.notifiedIncidents.read()]),
     );
     const { notifiedIncidents } = stores.alerts.getState();
     const changedIncidents = incidents?.some((item) => notifiedIncidents[item.id] !== item)
       ? Object.fromEntries(incidents.map((incident) => [incident.id, incident]))
       : notifiedIncidents;
-    stores.alerts.setState({ ...times, notifiedIncidents: changedIncidents });
+    stores.alerts.setState({ checkTimes, notifiedIncidents: changedIncidents });
   }
 
   async function readNotificationAccess(): Promise<void> {

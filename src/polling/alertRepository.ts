@@ -3,9 +3,8 @@ import { z } from "zod";
 import { incidentSchema } from "../lib/incidents/incidentSchema";
 import { coordinateSchema, createLenientArraySchema } from "../lib/schemas";
 import { createSerialQueue, type SerialQueue } from "../lib/serialQueue";
-import type { AlertHistory } from "../models/alert";
+import type { AlertHistory, CheckTimes } from "../models/alert";
 import { FEED_IDS, type Incident } from "../models/incident";
-import type { Timestamp } from "../models/time";
 import type { HeadlessServices } from "../services/AppServices";
 import type { KeyValueStorage } from "../services/KeyValueStorage";
 import { createStoredValue } from "../services/storedValue";
@@ -39,12 +38,8 @@ const historySchema = z.object({
 const checkTimesSchema = z.object({
   lastCheckAt: z.number().optional(),
   lastBackgroundCheckAt: z.number().optional(),
+  gapDurationMs: z.number().optional(),
 });
-
-export interface CheckTimes {
-  lastCheckAt?: Timestamp;
-  lastBackgroundCheckAt?: Timestamp;
-}
 
 /** A stored value that stays in memory while the disk refuses it. */
 interface BufferedValue<T> {

@@ -1,5 +1,6 @@
 import { INCIDENT_FEEDS } from "../feeds/incidents/registry";
 import { skipBaselines } from "../lib/alerts/baselines";
+import { recordCheck } from "../lib/alerts/checkTimes";
 import { decideAlerts, EMPTY_ALERT_HISTORY, recordDelivery } from "../lib/alerts/decideAlerts";
 import { updateNotifiedIncidents } from "../lib/alerts/notifiedIncidents";
 import {
@@ -86,6 +87,7 @@ async function checkExclusively(
   if (!settings.alertsOn) {
     // An empty history makes the next enabling take a baseline.
     if (storedHistory || checkTimes) await repository.history.write(EMPTY_ALERT_HISTORY);
+    if (checkTimes) await repository.checkTimes.write({});
     return { individualCount: 0, hasUndeliveredAlerts: false };
   }
 
@@ -123,12 +125,10 @@ async function checkExclusively(
   await repository.history.write(recordDelivery(decision.history, deliveredAlerts, nowMs));
 
   if (isLastCall && decision.examinedAt !== undefined) {
-    await repository.checkTimes.write({
-      lastCheckAt: decision.examinedAt,
-      lastBackgroundCheckAt: backgroundProgress
-        ? decision.examinedAt
-        : checkTimes?.lastBackgroundCheckAt,
-    });
+    const isBackground = backgroundProgress !== undefined;
+    await repository.checkTimes.write(
+      recordCheck(checkTimes ?? {}, decision.examinedAt, isBackground),
+    );
   }
   return {
     individualCount: shownNotifications.filter(({ isSummary }) => !isSummary).length,

@@ -1,14 +1,12 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { CheckTimes } from "../models/alert";
 import type { Incident } from "../models/incident";
 import type { AlertChannel } from "../models/notification";
 import type { PermissionStatus } from "../models/permission";
-import type { Timestamp } from "../models/time";
 
 export interface AlertState {
-  /** The time of the newest data that a completed check examined. */
-  lastCheckAt: Timestamp | undefined;
-  lastBackgroundCheckAt: Timestamp | undefined;
+  checkTimes: CheckTimes;
   /** The last known detail of recently notified incidents, by id. It outlives their listing. */
   notifiedIncidents: Record<string, Incident>;
   /** Undefined until the system has been queried. */
@@ -20,8 +18,7 @@ export interface AlertState {
 
 export function createAlertStore(): StoreApi<AlertState> {
   return createStore<AlertState>(() => ({
-    lastCheckAt: undefined,
-    lastBackgroundCheckAt: undefined,
+    checkTimes: {},
     notifiedIncidents: {},
     notificationPermission: undefined,
     blockedChannels: [],

@@ -31,7 +31,7 @@ export default function AlertStatusCard(): ReactElement {
   const theme = useTheme();
   const { health, tone, problems } = useAlertStatus();
   const remedies = useAlertRemedies();
-  const lastCheckAt = useStore("alerts", (state) => state.lastCheckAt);
+  const lastCheckAt = useStore("alerts", (state) => state.checkTimes.lastCheckAt);
   const nowMs = useNow(MINUTE_MS);
   const { icon, title } = HEADINGS[health];
   const checkText =
@@ -46,7 +46,7 @@ export default function AlertStatusCard(): ReactElement {
             {title}
           </Text>
           <Text variant="secondary" tone="mutedForeground">
-            {health === "off" ? "You won't be told about incidents near you." : checkText}
+            {health === "off" ? "You won't be warned of incidents." : checkText}
           </Text>
         </View>
       </View>

@@ -30,11 +30,11 @@ export default function AlertSwitchGroup(): ReactElement {
       <SwitchRow
         icon={Bell}
         title="Nearby alerts"
-        subtitle="When an incident starts or gets worse"
+        subtitle="New and worsening incidents"
         isOn={alertsOn}
         onChange={handleChange}
       />
-      <Row icon={Radar} title="Radius" subtitle="Fixed, to the nearest edge">
+      <Row icon={Radar} title="Fixed radius" subtitle="Around every location">
         <Text variant="label">
           {units === "metric"
             ? radiusText

@@ -24,7 +24,7 @@ function formatCheckTime(checkedAt: Timestamp | undefined, nowMs: Timestamp): st
 
 export default function ChecksGroup(): ReactElement {
   const { alerts } = useRuntime();
-  const { lastCheckAt, lastBackgroundCheckAt } = useStore("alerts", (state) => state);
+  const { lastCheckAt, lastBackgroundCheckAt } = useStore("alerts", (state) => state.checkTimes);
   const nowMs = useNow(MINUTE_MS);
 
   async function sendTestAlert(): Promise<void> {

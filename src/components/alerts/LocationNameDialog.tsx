@@ -57,9 +57,7 @@ export default function LocationNameDialog({
         onClose={() => setStep("edit")}
       >
         <Text tone="mutedForeground">
-          {isDeleting
-            ? "You'll no longer get alerts for incidents near it."
-            : "What you typed hasn't been saved."}
+          {isDeleting ? "You'll no longer get alerts for it." : "What you typed hasn't been saved."}
         </Text>
         <DialogActions
           isDestructive

@@ -1,7 +1,7 @@
 import type { AlertChannel } from "../../models/notification";
 import type { PermissionStatus } from "../../models/permission";
 import { DAY_MS, HOUR_MS, type Timestamp } from "../../models/time";
-import { formatAge } from "../format/times";
+import { formatAge, formatDuration } from "../format/times";
 import { hasIntervalElapsed } from "../time";
 
 const MAX_CHECK_AGE_MS = HOUR_MS;
@@ -37,6 +37,7 @@ export interface AlertConditions {
   isBackgroundAvailable: boolean;
   isOnline: boolean;
   lastCheckAt: Timestamp | undefined;
+  gapDurationMs: number | undefined;
   nowMs: Timestamp;
 }
 
@@ -154,11 +155,20 @@ function listCoverageProblems(conditions: AlertConditions): AlertProblem[] {
 }
 
 function getBackgroundProblem(conditions: AlertConditions): AlertProblem | undefined {
-  if (conditions.isBackgroundAvailable) return undefined;
+  const { isBackgroundAvailable, gapDurationMs } = conditions;
+  if (!isBackgroundAvailable) {
+    return {
+      isBlocking: false,
+      summary: "Only while Skyvane is open",
+      explanation: "Your phone doesn't let Skyvane check in the background.",
+      remedy: "system-settings",
+    };
+  }
+  if (gapDurationMs === undefined) return undefined;
   return {
     isBlocking: false,
-    summary: "Only while Skyvane is open",
-    explanation: "Your phone doesn't let Skyvane check in the background.",
+    summary: "Background checks stopped",
+    explanation: `Nothing was checked for ${formatDuration(gapDurationMs)} while Skyvane was closed. Allow its background activity, and don't swipe it away.`,
     remedy: "system-settings",
   };
 }

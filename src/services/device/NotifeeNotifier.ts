@@ -2,7 +2,6 @@ import notifee, {
   AlarmType,
   AndroidImportance,
   AndroidStyle,
-  AndroidVisibility,
   AuthorizationStatus,
   EventType,
   TriggerType,
@@ -143,7 +142,6 @@ function createNotification(content: NotificationContent): Notification {
       pressAction: { id: "default" },
       showTimestamp: true,
       style: { type: AndroidStyle.BIGTEXT, text: body },
-      visibility: AndroidVisibility.PRIVATE,
     },
     ios: IOS_OPTIONS[channel],
   };

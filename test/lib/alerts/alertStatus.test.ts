@@ -51,6 +51,7 @@ it.each([
   ["Alerts won't follow you", { backgroundLocationPermission: "denied" }],
   ["Your position is out of date", { positionMeasuredAt: TEST_START_AT - 2 * DAY_MS }],
   ["Only while Skyvane is open", { isBackgroundAvailable: false }],
+  ["Background checks stopped", { gapDurationMs: 9 * HOUR_MS }],
   ["NSW RFS not updating", { failingFeedNames: ["NSW RFS"] }],
   ["NSW RFS switched off", { disabledAgencyNames: ["NSW RFS"] }],
   ["No local agency", { uncoveredLocationNames: ["you"] }],
