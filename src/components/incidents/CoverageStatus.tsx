@@ -20,7 +20,7 @@ import { joinFeedNames } from "./feedTexts";
 
 interface CoverageStatusProps {
   content: ScopeContent;
-  /** Completes "Nothing is listed …". */
+  /** Completes "The sources below list nothing …". */
   areaText: string;
 }
 

@@ -14,6 +14,7 @@ export default function DangerBanner(): ReactElement | null {
   const { stores } = useRuntime();
   const incidentsByFeed = useStore("incidents", (state) => state.incidentsByFeed);
   const dismissals = useStore("incidents", (state) => state.dismissals);
+  const selectedId = useStore("incidents", (state) => state.selectedIncident?.incident.id);
   const position = useStore("location", (state) => state.position);
   const units = useSetting("units");
   const showIncident = useShowIncident();
@@ -25,6 +26,8 @@ export default function DangerBanner(): ReactElement | null {
   const danger = dangers.find((row) => !isDismissed(row, dismissals));
   if (!danger || danger.incident.severity === "info") return null;
   const { incident } = danger;
+  // Its own sheet says the same, and a small phone needs the space for the map.
+  if (incident.id === selectedId) return null;
   const distanceText = danger.isInside ? "You are inside" : formatProximity(danger, units);
   return (
     <MapBanner

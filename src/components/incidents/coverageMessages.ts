@@ -80,13 +80,13 @@ export function getGapMessage({ coverageGap }: ScopeContent): CoverageMessage | 
   return coverageGap && GAP_MESSAGES[coverageGap];
 }
 
-/** `areaText` completes "Nothing is listed …". Only for an area whose feeds are all current. */
+/** `areaText` completes "The sources below list nothing …". Only for an area whose feeds are all current. */
 export function getNoIncidentsMessage(areaText: string): CoverageMessage {
   return {
     icon: CircleCheck,
-    tone: "success",
+    tone: "accent",
     title: "No incidents reported",
-    message: `Nothing is listed ${areaText}. Feeds can lag events and don't cover every hazard.`,
+    message: `The sources below list nothing ${areaText}. They can lag events, and don't cover every hazard or place.`,
     action: "open-map",
   };
 }

@@ -27,7 +27,7 @@ export function joinSourceNames(incident: Incident): string {
   return joinFeedNames(listReports(incident).map(({ feedId }) => feedId));
 }
 
-/** Returns a feed's state and count in one line. */
+/** Returns a feed's state and count in words for the user. */
 export function describeFeed(facts: FeedFacts): { text: string; tone: TextTone } {
   const { status, incidentCount, isLayerOn, isActive, isOnline, nowMs } = facts;
   if (!isLayerOn) return { text: "Switched off", tone: "mutedForeground" };
@@ -39,13 +39,13 @@ export function describeFeed(facts: FeedFacts): { text: string; tone: TextTone }
     : "No data yet";
   const state = getFeedState(status, nowMs);
   if (state === "failing") {
-    return { text: `Failing: ${status?.lastError} · ${dataText}`, tone: "danger" };
+    return { text: `Failing: ${status?.lastError}\n${dataText}`, tone: "danger" };
   }
   if (hasData && state === "stale") return { text: `Stale · ${dataText}`, tone: "caution" };
   if (!isOnline) return { text: `Offline · ${dataText}`, tone: "caution" };
   if (status?.lastError !== undefined) {
     const problem = status.isPartial ? "Incomplete" : "Last check failed";
-    return { text: `${problem}: ${status.lastError} · ${dataText}`, tone: "caution" };
+    return { text: `${problem}: ${status.lastError}\n${dataText}`, tone: "caution" };
   }
   return { text: hasData ? dataText : "Checking…", tone: "mutedForeground" };
 }

@@ -11,11 +11,12 @@ const MAX_ZOOM = 12;
 // These are felt across a region, and are often at sea, where a close view shows only water.
 const REGIONAL_CATEGORIES = ["earthquake", "cyclone", "volcano"];
 const REGIONAL_ZOOM = 7;
-const TERRAIN_ZOOM = 14;
+// Relief is too flat to read from further out.
+const MIN_TERRAIN_ZOOM = 11;
 const TERRAIN_PITCH_DEG = 65;
 
 /** Returns a camera that shows the whole area of `incident`, or its surroundings. */
-export function getIncidentCamera(incident: Incident): CameraTarget {
+export function getIncidentCamera(incident: Incident): CameraTarget & { zoom: number } {
   const { bounds, lat, lon } = incident;
   if (!bounds) {
     const zoom = REGIONAL_CATEGORIES.includes(incident.category) ? REGIONAL_ZOOM : MAX_ZOOM;
@@ -30,7 +31,8 @@ export function getIncidentCamera(incident: Incident): CameraTarget {
   return { center, zoom: Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom)) };
 }
 
-/** Returns a close, tilted camera on the marker of `incident`. */
-export function getTerrainCamera({ lat, lon }: Incident): CameraTarget {
-  return { center: { lat, lon }, zoom: TERRAIN_ZOOM, pitchDeg: TERRAIN_PITCH_DEG };
+/** Returns a closer, tilted camera on the marker of `incident`. */
+export function getTerrainCamera(incident: Incident): CameraTarget {
+  const zoom = Math.max(MIN_TERRAIN_ZOOM, getIncidentCamera(incident).zoom + 1);
+  return { center: { lat: incident.lat, lon: incident.lon }, zoom, pitchDeg: TERRAIN_PITCH_DEG };
 }
