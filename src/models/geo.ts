@@ -19,6 +19,8 @@ export interface Viewport {
   center: Coordinate;
   zoom: number;
   bounds: BoundingBox;
+  /** The compass direction at the top of the screen; north when absent. */
+  bearingDeg?: number;
 }
 
 /** A direction from an observer: azimuth clockwise from true north, elevation above the horizon. */

@@ -3,20 +3,17 @@ import { act, screen } from "@testing-library/react-native";
 import { createOpenMeteoBody } from "../../dev/fakes/weather/openMeteoProvider";
 import { createTestServices } from "../support/createTestServices";
 import { TEST_START_AT } from "../support/factories";
+import { moveCamera } from "../support/mapControls";
 import { advanceTime, installFakeClock, pressControl, renderApp } from "../support/renderApp";
 
 installFakeClock();
 
 const DUBBO = { lat: -32.24, lon: 148.6 };
 
-async function showWeather({
-  settings = {},
-  response = createOpenMeteoBody(),
-  mapboxToken = "pk.test",
-} = {}) {
+async function showWeather({ settings = {}, response = createOpenMeteoBody() } = {}) {
   const services = createTestServices({ settings });
   services.httpClient.setResponse("open-meteo", response);
-  await renderApp(services, { mapboxToken });
+  await renderApp(services);
   return services;
 }
 
@@ -77,12 +74,25 @@ it("recovers a minute after a failure", async () => {
 });
 
 it("does not show the previous point's weather while the new point's loads", async () => {
-  const services = await showWeather({ mapboxToken: "" });
+  const services = await showWeather();
   services.httpClient.setResponse("open-meteo", () => new Promise(() => undefined));
 
-  act(() => services.location.moveTo(DUBBO));
+  await moveCamera({ center: DUBBO });
 
   expect(getChip()).toHaveTextContent(/^—Updating/);
+});
+
+it("shows the weather of the new map centre after a pan", async () => {
+  const services = await showWeather();
+  services.httpClient.setResponse(
+    "latitude=-32.2&longitude=148.6",
+    createOpenMeteoBody({ temperature_2m: 38 }),
+  );
+
+  await moveCamera({ center: DUBBO });
+  await advanceTime(3_000);
+
+  expect(getChip()).toHaveTextContent(/^38°C/);
 });
 
 it("keeps the weather, with its age, while offline", async () => {

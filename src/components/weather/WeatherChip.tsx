@@ -57,15 +57,21 @@ function CurrentWeather({ weather }: { weather: Weather }): ReactElement {
     >
       <OverlayText variant="cardTitle">{formatTemperature(weather.tempC, units)}</OverlayText>
       <View style={styles.wind}>
-        {weather.windDirDeg !== undefined && (
-          // Unrotated, the arrow points south: downwind of a wind from 0°.
-          <View style={{ transform: [{ rotate: `${weather.windDirDeg}deg` }] }}>
-            <ArrowDown color={OVERLAY_COLORS.accent} size={14} strokeWidth={2.75} />
-          </View>
-        )}
+        {weather.windDirDeg !== undefined && <DownwindArrow windDirDeg={weather.windDirDeg} />}
         <OverlayText variant="label">{formatWind(weather, units)}</OverlayText>
       </View>
     </ChipFrame>
+  );
+}
+
+/** Points where the wind is blowing on the map beneath it, which the user can rotate. */
+function DownwindArrow({ windDirDeg }: { windDirDeg: number }): ReactElement {
+  const mapBearingDeg = useStore("map", (state) => state.viewport?.bearingDeg ?? 0);
+  // Unrotated, the arrow points down: downwind of a wind from the top of the screen.
+  return (
+    <View style={{ transform: [{ rotate: `${Math.round(windDirDeg - mapBearingDeg)}deg` }] }}>
+      <ArrowDown color={OVERLAY_COLORS.accent} size={14} strokeWidth={2.75} />
+    </View>
   );
 }
 
