@@ -15,8 +15,9 @@ const RETRY_INTERVAL_MS = MINUTE_MS;
 
 // A request waits until the map centre has stayed within this radius for this long. A camera that
 // follows an aircraft meets the condition; one that pans, or follows a spacecraft, does not.
+// The delay exceeds the 2 s between the viewports of a camera that keeps moving.
 const DEBOUNCE_RADIUS_KM = 3;
-const DEBOUNCE_DELAY_MS = 1.5 * SECOND_MS;
+const DEBOUNCE_DELAY_MS = 2.5 * SECOND_MS;
 
 const weatherSchema = coordinateSchema.extend({
   tempC: z.number().optional(),

@@ -81,9 +81,9 @@ it.each([
     const services = createTestServices();
     const stores = await showMap(services);
 
-    for (let second = 1; second <= 100; second += 1) {
+    for (let second = 2; second <= 100; second += 2) {
       moveMap(stores, getDestination(DUBBO, 90, second * speedKmPerSecond));
-      await jest.advanceTimersByTimeAsync(1_000);
+      await jest.advanceTimersByTimeAsync(2_000);
     }
 
     expect(countRequests(services)).toBe(expectedCount);
