@@ -23,7 +23,10 @@ export default function OverheadEmptyState(): ReactElement {
   const { settings, setLayer, updateSettings } = useStore("settings", (state) => state);
   const { layers, overheadRadiusKm, units } = settings;
   const radius = formatRadius(overheadRadiusKm, units);
-  const retryAction = { label: "Try again", onPress: () => aircraft.retry() };
+  const mapAction = {
+    label: "Open the map",
+    onPress: () => navigation.navigate("Tabs", { screen: "Map" }),
+  };
 
   if (!layers.aircraft) {
     return (
@@ -51,7 +54,7 @@ export default function OverheadEmptyState(): ReactElement {
         tone="caution"
         title="You're offline"
         message="Aircraft appear once you're back online."
-        action={retryAction}
+        action={mapAction}
       />
     );
   }
@@ -63,7 +66,7 @@ export default function OverheadEmptyState(): ReactElement {
         tone="caution"
         title="Can't load aircraft"
         message="The receiver network isn't answering."
-        action={retryAction}
+        action={{ label: "Try again", onPress: () => aircraft.retry() }}
       />
     );
   }
@@ -82,7 +85,7 @@ export default function OverheadEmptyState(): ReactElement {
   const widerRadiusKm = OVERHEAD_RADII_KM.find((radiusKm) => radiusKm > overheadRadiusKm);
   const action =
     widerRadiusKm === undefined
-      ? { label: "Open the map", onPress: () => navigation.navigate("Tabs", { screen: "Map" }) }
+      ? mapAction
       : {
           label: `Widen to ${formatRadius(widerRadiusKm, units)}`,
           onPress: () => updateSettings({ overheadRadiusKm: widerRadiusKm }),
