@@ -17,7 +17,7 @@ describe("live strip", () => {
   it("counts the seconds since the last aircraft poll", async () => {
     await renderApp(createTestServices());
 
-    await advanceTime(4_000);
+    await advanceTime(4_900);
 
     expect(screen.getByText("Updated 4s ago")).toBeOnTheScreen();
   });
