@@ -3,18 +3,12 @@ import { hasIntervalElapsed } from "../lib/time";
 import type { Coordinate } from "../models/geo";
 import { FEED_IDS, type FeedId, type Incident } from "../models/incident";
 import { MINUTE_MS, type Timestamp } from "../models/time";
-import {
-  createIncidentRepository,
-  isFeedDue,
-  type FeedSnapshot,
-  type IncidentRepository,
-} from "./incidentRepository";
+import { createIncidentRepository, isFeedDue, type FeedSnapshot } from "./incidentRepository";
 import { createIncidentView } from "./incidentView";
 import type { Poller, PollerContext } from "./Poller";
 import type { PollingTask } from "./scheduler";
 
 export interface IncidentPoller extends Poller {
-  repository: IncidentRepository;
   /**
    * Polls each active feed ahead of its interval: now, or 1 minute after its last attempt.
    * Resolves when the immediate polls have finished, with false if there were none.
@@ -132,7 +126,6 @@ export function createIncidentPoller({ services, stores }: PollerContext): Incid
   });
 
   return {
-    repository,
     retry,
     restore() {
       view.update();

@@ -5,7 +5,7 @@ import { RADIANS_PER_DEGREE, wrapLongitude } from "../geo/sphere";
 
 const WORLD_SIZE_AT_ZOOM_0 = 512;
 // The side, in points, of the square that a phone shows between the live strip and a sheet.
-const FRAME_SIZE = 240;
+const FRAME_SIZE = 200;
 const MIN_ZOOM = GLOBE_ZOOM_THRESHOLD + 0.5;
 const MAX_ZOOM = 12;
 // These are felt across a region, and are often at sea, where a close view shows only water.
