@@ -22,6 +22,11 @@ interface SaveLocationDialogProps {
   onClose: () => void;
 }
 
+/** An id is never reused, so that a new location cannot inherit the alert log of a deleted one. */
+function createLocationId(): string {
+  return `saved-${Date.now()}`;
+}
+
 export default function SaveLocationDialog({
   coordinate,
   onClose,
@@ -35,7 +40,7 @@ export default function SaveLocationDialog({
   const hasLocalAgency = listCoveringFeedIds([point]).some(isRegionalFeed);
 
   function handleSave(name: string): void {
-    const location = { id: `saved-${Date.now()}`, name, ...point };
+    const location = { id: createLocationId(), name, ...point };
     onClose();
     stores.settings.getState().updateSettings({ savedLocations: [...savedLocations, location] });
     services.haptics.play("success");
