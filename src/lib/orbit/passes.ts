@@ -97,7 +97,7 @@ function findPeak(search: PassSearch, startAt: Timestamp, endAt: Timestamp): Tim
   );
 }
 
-function describePass(search: PassSearch, riseAt: Timestamp, setAt: Timestamp): Pass | undefined {
+function createPass(search: PassSearch, riseAt: Timestamp, setAt: Timestamp): Pass | undefined {
   const { spacecraft, observer } = search;
   const peakAt = findPeak(search, riseAt, setAt);
   const rise = locateInSky(spacecraft, observer, riseAt);
@@ -133,7 +133,7 @@ export function findPasses(
   while (riseAt !== undefined) {
     const latestSetAt = riseAt + MAX_PASS_DURATION_MS;
     const setAt = findCrossing(search, "set", riseAt, latestSetAt) ?? latestSetAt;
-    const pass = describePass(search, riseAt, setAt);
+    const pass = createPass(search, riseAt, setAt);
     if (pass) passes.push(pass);
     riseAt = findCrossing(search, "rise", setAt + MIN_STEP_MS, endAt);
   }

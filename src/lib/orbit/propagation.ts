@@ -59,7 +59,7 @@ export function propagateOrbit(
   };
 }
 
-export function describeState(spacecraft: Spacecraft, state: OrbitState): SpacecraftPosition {
+export function convertToPosition(spacecraft: Spacecraft, state: OrbitState): SpacecraftPosition {
   const subPoint = getSubPoint(state.positionKm);
   const { lat, lon } = convertToCoordinate(subPoint);
   return {
@@ -78,7 +78,7 @@ export function getPosition(
   nowMs: Timestamp,
 ): SpacecraftPosition | undefined {
   const state = propagateOrbit(spacecraft, nowMs);
-  return state && describeState(spacecraft, state);
+  return state && convertToPosition(spacecraft, state);
 }
 
 /** Returns the positions of the spacecraft that are still in orbit. */

@@ -1,7 +1,7 @@
 import type { LookAngles } from "../../models/geo";
 import type { Spacecraft, SpacecraftPosition } from "../../models/spacecraft";
 import type { Timestamp } from "../../models/time";
-import { describeState, getSkyPosition, propagateOrbit, type Observer } from "./propagation";
+import { convertToPosition, getSkyPosition, propagateOrbit, type Observer } from "./propagation";
 
 export interface SkySpacecraft {
   position: SpacecraftPosition;
@@ -21,6 +21,6 @@ export function listSkySpacecraft(
       if (!state) return [];
       const lookAngles = getSkyPosition(state, observer);
       if (lookAngles.elevationDeg <= 0) return [];
-      return [{ position: describeState(spacecraft, state), lookAngles }];
+      return [{ position: convertToPosition(spacecraft, state), lookAngles }];
     });
 }
