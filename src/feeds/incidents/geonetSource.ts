@@ -92,7 +92,7 @@ function mapQuake(feature: unknown, nowMs: Timestamp): Incident | undefined {
       category: "earthquake",
       severity: shaking?.severity ?? "info",
       levelLabel: shaking ? `${shaking.name} shaking` : "Earthquake",
-      status: capitalize(quake.quality),
+      status: quake.quality && `${capitalize(quake.quality)} estimate`,
       point: readShape(geometry).point,
       description: `${joinText([summary, shaking && `${shaking.name} shaking at the nearest locality`], ". ")}.`,
       extra: {

@@ -68,6 +68,8 @@ function mapFeature(feature: unknown, nowMs: Timestamp): Incident | undefined {
   const sourceId = /(\d+)\/?$/.exec(properties.guid)?.[1] ?? properties.guid;
   const level = properties.category || (fields.get("alert level") ?? "");
   const severity = findAustralianSeverity(level) ?? "info";
+  const hasLevel = !/^(not applicable|)$/i.test(level);
+  const isPlannedBurn = PLANNED_BURN_PATTERN.test(`${type} ${level}`);
   const typeName = findMatch(type, TYPE_NAME_RULES) ?? toSentenceCase(type);
   const location = toTitleCase(fields.get("location") ?? "");
   const status = fields.get("status") ?? "";
@@ -82,8 +84,8 @@ function mapFeature(feature: unknown, nowMs: Timestamp): Incident | undefined {
       title: joinText([typeName, toTitleCase(properties.title)], ": "),
       category: findMatch(type, CATEGORY_RULES) ?? (isFire ? "fire" : "other"),
       severity,
-      levelLabel: /^(not applicable|)$/i.test(level) ? NO_LEVEL_LABEL : level,
-      isRoutine: severity === "info" && PLANNED_BURN_PATTERN.test(`${type} ${level}`),
+      levelLabel: hasLevel ? level : isPlannedBurn ? "Planned Burn" : NO_LEVEL_LABEL,
+      isRoutine: isPlannedBurn && severity === "info",
       status,
       ...readShape(geometry),
       description: `${joinText([joinText([typeName, location], " at "), status, size && `About ${size}`], ". ")}.`,

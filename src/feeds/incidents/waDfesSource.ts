@@ -31,6 +31,7 @@ const PLANNED_OR_SMOKE_PATTERN = /burn off|prescribed burn|smoke alert/i;
 const LEVEL_PATTERN = /emergency warning|watch (?:and|&) act|advice|general warning|all clear/i;
 /** A title starts with its type. The place names after it can contain level words. */
 const TITLE_TYPE_PATTERN = new RegExp(`^(?:[a-z]+ ){0,3}?(?:${LEVEL_PATTERN.source}|alert)`, "i");
+const COUNCIL_SUFFIX_PATTERN = /,?( in)+ the (shire|city|town) of .*/i;
 
 const CATEGORY_RULES: MatchRules<IncidentCategory> = [
   [/hazmat|hazardous/i, "other"],
@@ -134,7 +135,7 @@ function mapWarning(record: unknown, nowMs: Timestamp): Incident | undefined {
       ...readCommonFields(item),
       // Differs from the key of the same fire's incident, so that the warning notifies too.
       sourceKey: `warning-${item.guid}`,
-      title: joinText([hazardName, place], ": "),
+      title: joinText([hazardName, place.replace(COUNCIL_SUFFIX_PATTERN, "")], ": "),
       category: findMatch(type || action, CATEGORY_RULES) ?? "other",
       severity: findAustralianSeverity(type) ?? findMatch(type, OTHER_SEVERITY_RULES) ?? "advice",
       levelLabel: level ?? (type || "Warning"),

@@ -20,7 +20,8 @@ import { parseTime } from "../parsing/times";
 /** `/<class>.<action>.<office>.<phenomenon>.<significance>.<tracking number>.<times>/` */
 const VTEC_PATTERN = /^\/?\w\.(\w{3})\.(\w{4}\.\w\w\.\w\.\d{4})\./;
 const ZONE_URL_PATTERN = /\/zones\/((?:forecast|county|fire)\/[A-Z]{3}\d{3})$/;
-const MARINE_ZONE_PATTERN = /\/(A[MN]|GM|L[CEHMOS]|P[HKMSZ]|SL)Z/;
+/** Marine zones, and Micronesia, the Marshall Islands and Palau, which no region box covers. */
+const UNCOVERED_ZONE_PATTERN = /\/(A[MN]|GM|L[CEHMOS]|P[HKMSZ]|SL|FM|MH|PW)Z/;
 
 const propertiesSchema = z.object({
   id: requiredTextSchema,
@@ -61,9 +62,9 @@ export interface NwsMessage extends z.infer<typeof propertiesSchema> {
   referencedIds: string[];
   polygon: MultiPolygon | undefined;
   countyCodes: string[];
-  /** Such as "fire/UTZ101". Excludes marine zones. */
+  /** Such as "fire/UTZ101". Excludes uncovered zones. */
   landZoneKeys: string[];
-  isMarine: boolean;
+  isUncovered: boolean;
 }
 
 /** The messages in force for one hazard, newest first. */
@@ -79,7 +80,7 @@ export function mapMessage(feature: unknown): NwsMessage | undefined {
   const areaCodes = readArray(geocode.UGC).map(readText).sort().join(",");
   const productKey = productId || areaCodes ? [sender, productId, event, areaCodes].join("/") : id;
   const zoneKeys = properties.affectedZones.flatMap((url) => ZONE_URL_PATTERN.exec(url)?.[1] ?? []);
-  const landZoneKeys = zoneKeys.filter((key) => !MARINE_ZONE_PATTERN.test(key));
+  const landZoneKeys = zoneKeys.filter((key) => !UNCOVERED_ZONE_PATTERN.test(key));
   const message: NwsMessage = {
     ...properties,
     sourceId: vtec?.[2] ?? productKey,
@@ -92,7 +93,7 @@ export function mapMessage(feature: unknown): NwsMessage | undefined {
       (code) => /\d{5}$/.exec(readText(code))?.[0] ?? [],
     ),
     landZoneKeys,
-    isMarine: zoneKeys.length > 0 && landZoneKeys.length === 0,
+    isUncovered: zoneKeys.length > 0 && landZoneKeys.length === 0,
   };
   if (!message.isEnded && !message.polygon && zoneKeys.length + message.countyCodes.length === 0) {
     throw new Error(`Message "${id}" has no geometry, SAME code or affected zone`);
@@ -125,7 +126,7 @@ export function groupMessages(messages: readonly NwsMessage[]): NwsAlert[] {
   const replacedIds = findReplacedIds(messagesById);
   const messagesInForce = [...messagesById.values()]
     .filter(({ id, isEnded }) => !isEnded && !replacedIds.has(id))
-    .filter(({ polygon, isMarine }) => polygon !== undefined || !isMarine)
+    .filter(({ polygon, isUncovered }) => polygon !== undefined || !isUncovered)
     .sort(
       (first, second) =>
         (second.sentAt ?? 0) - (first.sentAt ?? 0) || (first.id < second.id ? -1 : 1),

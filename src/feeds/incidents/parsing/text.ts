@@ -1,5 +1,7 @@
 /** Abbreviations that stay in upper case when a place name is converted to title case. */
 const ACRONYM_PATTERN = /^(ACT|NSW|QLD|VIC|WA|SA|NT|NP|SF|NR|HR|MVA|LPG|LGA|[NS][EW])$/;
+const LOWER_CASE_WORD_PATTERN =
+  /^(AND|OF|IN|TO|FOR|AT|NEAR|BETWEEN|INCLUDING|SURROUNDING|AREAS|PARTS)$/;
 
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, " ").trim();
@@ -33,7 +35,7 @@ export function toSentenceCase(text: string): string {
 
 function capitalizeName(word: string): string {
   if (ACRONYM_PATTERN.test(word)) return word;
-  if (/^(AND|OF|IN|TO|FOR|AT)$/.test(word)) return word.toLowerCase();
+  if (LOWER_CASE_WORD_PATTERN.test(word)) return word.toLowerCase();
   return capitalize(word.toLowerCase()).replace(
     /^(Mc|O')(.+)/,
     (_match, prefix: string, rest: string) => prefix + capitalize(rest),
