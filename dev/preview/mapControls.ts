@@ -20,19 +20,27 @@ export interface RenderedMarker {
   y: number;
 }
 
-function waitForTiles(page: Page): Promise<unknown> {
-  return page.waitForFunction(() => window.skyvaneMap?.loaded() && !window.skyvaneMap.isMoving());
+function waitForMap(page: Page): Promise<unknown> {
+  return page.waitForFunction(() => window.skyvaneMap !== undefined);
+}
+
+async function waitForIdleEvent(page: Page): Promise<void> {
+  await page.waitForFunction(async () => {
+    window.skyvaneMap?.triggerRepaint();
+    return Boolean(await window.skyvaneMap?.once("idle"));
+  });
 }
 
 /** Waits until the camera rests and the sources for its viewport are drawn. */
 export async function waitForMapIdle(page: Page): Promise<void> {
-  await waitForTiles(page);
+  await waitForMap(page);
+  await waitForIdleEvent(page);
   await page.waitForTimeout(2 * VIEWPORT_DEBOUNCE_MS);
-  await waitForTiles(page);
+  await waitForIdleEvent(page);
 }
 
 export async function moveMapCamera(page: Page, target: CameraTarget): Promise<void> {
-  await waitForTiles(page);
+  await waitForMap(page);
   await page.evaluate(({ center, zoom, pitchDeg = 0, bearingDeg = 0 }) => {
     const map = window.skyvaneMap;
     map?.jumpTo({ center, zoom: zoom ?? map.getZoom(), pitch: pitchDeg, bearing: bearingDeg });

@@ -74,6 +74,7 @@ export function createMapCamera(stores: Stores, initialEnvironment: CameraEnviro
     pitchDeg: 0,
     bearingDeg: 0,
   };
+  let hasMapLoaded = false;
   let isAwaitingFirstFix = initialPosition === undefined;
   let handledTarget: CameraTarget | undefined;
   let moveEndsAt: Timestamp = 0;
@@ -91,10 +92,6 @@ export function createMapCamera(stores: Stores, initialEnvironment: CameraEnviro
     return { top: stores.map.getState().topInset, bottom };
   }
 
-  function isLoading(): boolean {
-    return stores.map.getState().status === "loading";
-  }
-
   function isMoveInProgress(): boolean {
     const remainingMs = moveEndsAt - Date.now();
     return remainingMs > 0 && remainingMs <= FLY_DURATION_MS;
@@ -102,7 +99,7 @@ export function createMapCamera(stores: Stores, initialEnvironment: CameraEnviro
 
   function moveCamera(changes: Partial<CameraPose>, curve: CameraMove["curve"]): void {
     const padding = getPadding();
-    if (isLoading()) {
+    if (!hasMapLoaded) {
       // The surface applies only the latest move once it loads, so that move must be complete.
       const { center = pose.center, zoom = pose.zoom } = changes;
       const { pitchDeg = pose.pitchDeg, bearingDeg = pose.bearingDeg } = changes;
@@ -148,8 +145,8 @@ export function createMapCamera(stores: Stores, initialEnvironment: CameraEnviro
   }
 
   function handleCameraChange(newPose: CameraPose, isGesture: boolean): void {
-    // Until its style loads, a map reports the SDK's default camera.
-    if (isLoading() || isSamePose(newPose, pose)) return;
+    // Until its first style loads, a map reports the SDK's default camera.
+    if (!hasMapLoaded || isSamePose(newPose, pose)) return;
     pose = newPose;
     if (isGesture) {
       isAwaitingFirstFix = false;
@@ -164,7 +161,7 @@ export function createMapCamera(stores: Stores, initialEnvironment: CameraEnviro
   }
 
   function updateCamera(): void {
-    const { cameraTarget, status, viewport } = stores.map.getState();
+    const { cameraTarget, status } = stores.map.getState();
     const { position } = stores.location.getState();
     const followedPosition = findFollowedPosition(stores);
     if (cameraTarget && cameraTarget !== handledTarget) {
@@ -179,7 +176,10 @@ export function createMapCamera(stores: Stores, initialEnvironment: CameraEnviro
     } else if (moves.getState().padding.bottom > 0 && !stores.selection.getState().selection) {
       removeSheetPadding();
     }
-    if (!viewport && (status === "ready" || status === "unreachable")) publishViewport();
+    if (!hasMapLoaded && (status === "ready" || status === "unreachable")) {
+      hasMapLoaded = true;
+      publishViewport();
+    }
   }
 
   function start(currentEnvironment: CameraEnvironment): Unsubscribe {

@@ -1,31 +1,27 @@
 import "maplibre-gl/dist/maplibre-gl.css";
 
-import type { GeoJSONSource, Map as MapLibreMap, MapMouseEvent } from "maplibre-gl";
+import type { Map as MapLibreMap, MapMouseEvent } from "maplibre-gl";
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import Text from "../../../src/components/ui/Text";
 import { PRESS_AREA_SIZE } from "../../../src/lib/mapLayers/pressTarget";
-import {
-  PRESSABLE_LAYER_IDS,
-  SOURCE_IDS,
-  type MapShapes,
-} from "../../../src/lib/mapLayers/sources";
+import { PRESSABLE_LAYER_IDS } from "../../../src/lib/mapLayers/sources";
 import type { Coordinate } from "../../../src/models/geo";
 import type { MapSurfaceProps } from "../../../src/services/MapSurface";
 import { MAP_COLORS, OVERLAY_COLORS } from "../../../src/theme/colors";
 import { SPACING } from "../../../src/theme/layout";
-import { addImages, applyBaseStyle, applyCameraMove, createPreviewMap } from "./previewMap";
+import {
+  addImages,
+  applyBaseStyle,
+  applyCameraMove,
+  createPreviewMap,
+  synchronizeShapes,
+} from "./previewMap";
 import { paintSpaceBackdrop } from "./spaceBackdrop";
 
 function getEventCoordinate({ lngLat }: MapMouseEvent): Coordinate {
   return { lat: lngLat.lat, lon: lngLat.wrap().lng };
-}
-
-function applyShapes(map: MapLibreMap, shapes: MapShapes, previousShapes?: MapShapes): void {
-  for (const id of SOURCE_IDS) {
-    if (shapes[id] !== previousShapes?.[id]) map.getSource<GeoJSONSource>(id)?.setData(shapes[id]);
-  }
 }
 
 /** The browser's stand-in for MapboxSurface. A right click stands in for a long press. */
@@ -81,10 +77,9 @@ export default function MapLibreSurface({
   useEffect(() => {
     if (!loadedMap) return;
     applyCameraMove(loadedMap, cameraMoves.getState());
-    applyShapes(loadedMap, shapes.getState());
     const subscriptions = [
       cameraMoves.subscribe((move) => applyCameraMove(loadedMap, move)),
-      shapes.subscribe((current, previous) => applyShapes(loadedMap, current, previous)),
+      synchronizeShapes(loadedMap, shapes),
     ];
     // Browser tests reach the map through this global; see dev/preview/mapControls.ts.
     Object.assign(window, { skyvaneMap: loadedMap });

@@ -5,6 +5,8 @@ import type { MapStyle } from "../../../src/models/settings";
 export const RELIEF_IMAGE_ID = "relief";
 export const LABEL_FONTS = ["Roboto", "Helvetica Neue", "Arial"];
 
+const SYDNEY_METRES_PER_POINT_AT_ZOOM_0 = 65_000;
+
 interface BasePalette {
   land: string;
   desert: string;
@@ -15,6 +17,7 @@ interface BasePalette {
   /** The water on the globe and in a local view. */
   water: [string, string];
   shore: string;
+  road: string;
   border: string;
   label: string;
   labelHalo: string;
@@ -22,14 +25,15 @@ interface BasePalette {
 
 const PALETTES: Record<MapStyle, BasePalette> = {
   dark: {
-    land: "#232833",
+    land: "#212731",
     desert: "#3A3A42",
     forest: "#1F2C2F",
     ice: "#566174",
-    urban: "#383C4B",
-    reliefOpacity: 0.2,
+    urban: "#2C313E",
+    reliefOpacity: 0.16,
     water: ["#0C1730", "#0B111D"],
     shore: "#3A4A66",
+    road: "#565E72",
     border: "#5B6478",
     label: "#8B94A7",
     labelHalo: "#151922",
@@ -43,6 +47,7 @@ const PALETTES: Record<MapStyle, BasePalette> = {
     reliefOpacity: 0.55,
     water: ["#2B5C94", "#2F6088"],
     shore: "#79A9C9",
+    road: "#E8DDB5",
     border: "#F1E9DA",
     label: "#F4F6F0",
     labelHalo: "#33443A",
@@ -56,6 +61,7 @@ const PALETTES: Record<MapStyle, BasePalette> = {
     reliefOpacity: 0.6,
     water: ["#0A2550", "#0A2238"],
     shore: "#1F5C6E",
+    road: "#A9A58F",
     border: "#D7DCE0",
     label: "#E6E9EC",
     labelHalo: "#141A14",
@@ -110,6 +116,8 @@ function createLandLayers(palette: BasePalette): LayerSpecification[] {
       type: "circle",
       source: "towns",
       minzoom: 4.5,
+      // Every suburb would add a layer of overdraw, which software rendering cannot afford.
+      filter: [">=", ["get", "population"], 12],
       paint: {
         "circle-radius": scaleWithGround(["*", 0.022, ["^", ["get", "population"], 0.28]]),
         "circle-color": palette.urban,
@@ -163,13 +171,25 @@ export function createBaseLayers(mapStyle: MapStyle): LayerSpecification[] {
   return [
     ...createLandLayers(palette),
     { ...createLineLayer("rivers", localWater, 1), maxzoom: 8 },
+    { ...createLineLayer("water", palette.shore, 1.5), minzoom: 5 },
     {
       id: "base-water",
       type: "fill",
       source: "water",
       paint: { "fill-color": ["interpolate", ["linear"], ["zoom"], 3, globeWater, 7, localWater] },
     },
-    { ...createLineLayer("water", palette.shore, 0.8), minzoom: 5 },
+    {
+      id: "base-waterways",
+      type: "line",
+      source: "waterways",
+      minzoom: 6,
+      layout: { "line-cap": "round", "line-join": "round" },
+      paint: {
+        "line-color": localWater,
+        "line-width": scaleWithGround(["/", ["get", "widthM"], SYDNEY_METRES_PER_POINT_AT_ZOOM_0]),
+      },
+    },
+    { ...createLineLayer("roads", palette.road, 1.3), minzoom: 7 },
     { ...createLineLayer("states", palette.border, 0.5), minzoom: 2.5 },
     createLineLayer("countries", palette.border, 0.7),
     ...createTownLayers(palette),

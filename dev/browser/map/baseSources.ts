@@ -5,8 +5,9 @@ import { feature, mesh } from "topojson-client";
 import type { GeometryCollection, Topology } from "topojson-specification";
 
 import { containsPoint } from "../../../src/lib/geo/area";
-import { createPoint, createShape } from "../../../src/lib/mapLayers/features";
+import { createFeature, createPoint, createShape } from "../../../src/lib/mapLayers/features";
 import australiaCoast from "./data/australiaCoast.json";
+import sydneySketch from "./data/sydneySketch.json";
 import towns from "./data/towns.json";
 
 type WorldTopology = Topology<
@@ -45,6 +46,26 @@ function cutAtAntimeridian(ring: Position[]): Position[] {
   return ring.map(([lon = 0, lat = 0]) => [lon < -160 ? 179.99 : lon, lat]);
 }
 
+function mixPositions(
+  [fromLon = 0, fromLat = 0]: Position,
+  [toLon = 0, toLat = 0]: Position,
+): Position {
+  return [0.75 * fromLon + 0.25 * toLon, 0.75 * fromLat + 0.25 * toLat];
+}
+
+/** Chaikin's corner cutting. It keeps both ends, so a ring stays closed. */
+function roundCorners(path: Position[]): Position[] {
+  const innerPositions = path.slice(1).flatMap((position, index) => {
+    const previous = path[index] ?? position;
+    return [mixPositions(previous, position), mixPositions(position, previous)];
+  });
+  return [...path.slice(0, 1), ...innerPositions, ...path.slice(-1)];
+}
+
+function smoothPath(path: Position[]): Position[] {
+  return roundCorners(roundCorners(path));
+}
+
 function isAustralia(ring: Position[]): boolean {
   return containsPoint({ type: "MultiPolygon", coordinates: [[ring]] }, CENTRAL_AUSTRALIA);
 }
@@ -54,7 +75,12 @@ function createWater(): MultiPolygon {
   const [caspianSea = [], [antarcticCoast = [], ...landRings] = []] = listPolygons("ocean");
   const outerRing = [...antarcticCoast.slice(1, -1), ...WORLD_EDGE, ...antarcticCoast.slice(1, 2)];
   const holes = landRings.map(cutAtAntimeridian).filter((ring) => !isAustralia(ring));
-  const polygons = [[outerRing, ...holes, ...australiaCoast], caspianSea, ...listPolygons("lakes")];
+  const polygons = [
+    [outerRing, ...holes, smoothPath(australiaCoast)],
+    [smoothPath(sydneySketch.harbour)],
+    caspianSea,
+    ...listPolygons("lakes"),
+  ];
   // A ring with fewer positions fails its whole tile.
   const coordinates = polygons
     .map((rings) => rings.filter((ring) => ring.length >= 4))
@@ -70,7 +96,13 @@ export function createBaseSources(): Record<string, SourceSpecification> {
   const biomePoints = BIOMES.map(([kind, lon, lat, radiusDeg]) =>
     createPoint({ lat, lon }, { kind, radiusDeg }),
   );
+  const waterways = sydneySketch.rivers.map(({ path, widthM }) =>
+    createFeature({ type: "LineString", coordinates: smoothPath(path) }, { widthM }),
+  );
+  const roads = sydneySketch.roads.map(smoothPath);
   return {
+    waterways: { type: "geojson", data: createShape(waterways) },
+    roads: { type: "geojson", data: { type: "MultiLineString", coordinates: roads } },
     water: { type: "geojson", data: createWater() },
     rivers: { type: "geojson", data: feature(WORLD, rivers) },
     countries: { type: "geojson", data: mesh(WORLD, countries, (left, right) => left !== right) },

@@ -1,15 +1,28 @@
 import { Asset } from "expo-asset";
-import { Map as MapLibreMap, type LayerSpecification, type StyleSpecification } from "maplibre-gl";
+import {
+  Map as MapLibreMap,
+  type GeoJSONSource,
+  type LayerSpecification,
+  type StyleSpecification,
+} from "maplibre-gl";
+import type { StoreApi } from "zustand";
 
 import { EMPTY_SHAPE } from "../../../src/lib/mapLayers/features";
 import { MARKER_IMAGES } from "../../../src/lib/mapLayers/markerImages";
-import { hasText, LAYERS_BY_SOURCE, SOURCE_IDS } from "../../../src/lib/mapLayers/sources";
+import {
+  hasText,
+  LAYERS_BY_SOURCE,
+  SOURCE_IDS,
+  type MapShapes,
+} from "../../../src/lib/mapLayers/sources";
 import type { CameraMove } from "../../../src/models/camera";
 import type { MapStyle } from "../../../src/models/settings";
-import { MAP_COLORS } from "../../../src/theme/colors";
+import type { Unsubscribe } from "../../../src/services/Unsubscribe";
 import { createBaseLayers, LABEL_FONTS, RELIEF_IMAGE_ID } from "./baseLayers";
 import { createBaseSources } from "./baseSources";
 import { createReliefTexture } from "./reliefTexture";
+
+const BUSY_RETRY_MS = 100;
 
 function createMarkerLayers(): LayerSpecification[] {
   return SOURCE_IDS.flatMap((source) =>
@@ -29,7 +42,6 @@ function createStyle(mapStyle: MapStyle): StyleSpecification {
     projection: {
       type: ["interpolate", ["linear"], ["zoom"], 5, "vertical-perspective", 6, "mercator"],
     },
-    sky: { "atmosphere-blend": 0, "sky-color": MAP_COLORS.upperAtmosphere },
     sources: { ...createBaseSources(), ...Object.fromEntries(markerSources) },
     layers: [...createBaseLayers(mapStyle), ...createMarkerLayers()],
   };
@@ -77,4 +89,34 @@ export function applyCameraMove(map: MapLibreMap, move: CameraMove): void {
   else if (move.curve === "fly") map.flyTo(options);
   else if (move.curve === "ease") map.easeTo(options);
   else map.easeTo({ ...options, easing: (progress) => progress });
+}
+
+/**
+ * Copies `shapes` into the map's sources. An update waits until the previous one is drawn, because
+ * software rendering can take longer than the second between two of them.
+ */
+export function synchronizeShapes(map: MapLibreMap, shapes: StoreApi<MapShapes>): Unsubscribe {
+  let appliedShapes: MapShapes | undefined;
+  let retryTimer: number | undefined;
+
+  function applyShapes(): void {
+    window.clearTimeout(retryTimer);
+    if (appliedShapes && !map.loaded()) {
+      retryTimer = window.setTimeout(applyShapes, BUSY_RETRY_MS);
+      return;
+    }
+    const currentShapes = shapes.getState();
+    for (const id of SOURCE_IDS) {
+      const shape = currentShapes[id];
+      if (shape !== appliedShapes?.[id]) map.getSource<GeoJSONSource>(id)?.setData(shape);
+    }
+    appliedShapes = currentShapes;
+  }
+
+  applyShapes();
+  const unsubscribe = shapes.subscribe(applyShapes);
+  return () => {
+    unsubscribe();
+    window.clearTimeout(retryTimer);
+  };
 }

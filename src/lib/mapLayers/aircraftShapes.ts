@@ -22,7 +22,7 @@ const MAX_MOVING_COUNT = 400;
 const MIN_MOVING_ZOOM = 6;
 const MIN_LABEL_ZOOM = 8;
 /** Aircraft that are closer than this, in points, would cover each other. */
-const THINNING_CELL_SIZE = 14;
+const THINNING_CELL_SIZE = 18;
 
 export interface AircraftPlan {
   aircraft: readonly Aircraft[];

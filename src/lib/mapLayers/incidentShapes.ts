@@ -1,7 +1,7 @@
 import { GLOBE_ZOOM_THRESHOLD } from "../../models/camera";
 import { getSeverityRank, isSerious, SEVERITIES, type Incident } from "../../models/incident";
 import { clusterMarkers } from "./clusters";
-import { cullMarkers, thinMarkers, type DrawRegion } from "./drawRegion";
+import { cullMarkers, MAX_UNCULLED_COUNT, thinMarkers, type DrawRegion } from "./drawRegion";
 import {
   createPoint,
   createShape,
@@ -13,7 +13,9 @@ import {
 const CLUSTER_RADIUS = 36;
 /** From this zoom every incident has its own marker. */
 const MIN_UNCLUSTERED_ZOOM = 14;
+/** Dots closer than this, in points, are drawn as one. A crowd of them is thinned further. */
 const DOT_CELL_SIZE = 10;
+const CROWDED_DOT_CELL_SIZE = 32;
 const MAX_DISPLAYED_COUNT = 99;
 
 export interface IncidentShapes {
@@ -72,7 +74,9 @@ export function buildIncidentShapes(
     region.zoom < MIN_UNCLUSTERED_ZOOM
       ? clusterMarkers(discIncidents, region.zoom, CLUSTER_RADIUS)
       : discIncidents.map((leader) => ({ leader, count: 1 }));
-  const dots = thinMarkers(dotIncidents, region.zoom, DOT_CELL_SIZE, () => false);
+  const isCrowded = !isGlobe && dotIncidents.length > MAX_UNCULLED_COUNT;
+  const dotCellSize = isCrowded ? CROWDED_DOT_CELL_SIZE : DOT_CELL_SIZE;
+  const dots = thinMarkers(dotIncidents, region.zoom, dotCellSize, () => false);
   return {
     incidentDots: createShape(dots.map((incident) => createMarker(incident))),
     incidents: createShape(

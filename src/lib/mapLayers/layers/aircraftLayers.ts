@@ -98,6 +98,13 @@ export const AIRCRAFT_LABEL_LAYERS: MapLayer[] = [
     paint: { ...LABEL_PAINT, "text-color": MAP_COLORS.secondaryLabel },
   },
   {
+    // Reserves the middle of each aircraft, so that a neighbour's label is dropped, not covered.
+    id: "aircraft-label-obstacle",
+    type: "symbol",
+    layout: { "icon-image": "light", "icon-size": 0.45, "icon-allow-overlap": true },
+    paint: { "icon-opacity": 0 },
+  },
+  {
     id: "aircraft-highlight-label",
     type: "symbol",
     filter: IS_HIGHLIGHTED,

@@ -1,10 +1,23 @@
 import { CircleLayer, FillLayer, LineLayer, SymbolLayer } from "@rnmapbox/maps";
-import { memo, type ComponentProps, type ReactElement } from "react";
+import { memo, type ComponentType, type ReactElement } from "react";
 
 import type { MapLayer } from "../../../lib/mapLayers/layers/MapLayer";
 import { hasText } from "../../../lib/mapLayers/sources";
 
-const COMPONENTS = { circle: CircleLayer, fill: FillLayer, line: LineLayer, symbol: SymbolLayer };
+type LayerProps = Pick<MapLayer, "id" | "filter"> & {
+  sourceID?: string;
+  minZoomLevel?: number;
+  maxZoomLevel?: number;
+  style: Record<string, unknown>;
+};
+
+// The library types each style separately. A test validates ours against the style specification.
+const COMPONENTS = {
+  circle: CircleLayer,
+  fill: FillLayer,
+  line: LineLayer,
+  symbol: SymbolLayer,
+} as unknown as Record<MapLayer["type"], ComponentType<LayerProps>>;
 const LABEL_FONTS = ["DIN Pro Medium", "Arial Unicode MS Regular"];
 
 interface MapboxLayerProps {
@@ -37,7 +50,7 @@ function MapboxLayer({ layer, sourceID }: MapboxLayerProps): ReactElement {
     <Layer
       id={layer.id}
       sourceID={sourceID}
-      filter={layer.filter as ComponentProps<typeof Layer>["filter"]}
+      filter={layer.filter}
       minZoomLevel={layer.minzoom}
       maxZoomLevel={layer.maxzoom}
       style={style}
