@@ -1,4 +1,8 @@
-import { isRegionalFeed, listCoveringFeedIds } from "../feeds/incidents/coverage";
+import {
+  isRegionalFeed,
+  isServedByLocalAgency,
+  listCoveringFeedIds,
+} from "../feeds/incidents/coverage";
 import { INCIDENT_FEEDS } from "../feeds/incidents/registry";
 import { listAlertProblems, type AlertProblem } from "../lib/alerts/alertStatus";
 import type { FeedId } from "../models/incident";
@@ -49,7 +53,7 @@ function useAlertProblems(): AlertProblem[] {
       .filter((feedId) => isRegionalFeed(feedId) && !alertFeeds.includes(feedId))
       .map(getFeedName),
     uncoveredLocationNames: locations
-      .filter((watchedLocation) => !listCoveringFeedIds([watchedLocation]).some(isRegionalFeed))
+      .filter((watchedLocation) => !isServedByLocalAgency(watchedLocation))
       .map(({ name }) => name ?? "you"),
     isBackgroundAvailable: alerts.isBackgroundAvailable,
     isOnline,

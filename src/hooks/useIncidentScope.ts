@@ -2,6 +2,7 @@ import { useMemo } from "react";
 
 import {
   isRegionalFeed,
+  isServedByLocalAgency,
   listCoveringFeedIds,
   sortRegionalFirst,
 } from "../feeds/incidents/coverage";
@@ -37,7 +38,7 @@ function getNearbyContent(incidents: readonly Incident[], position: Coordinate):
     incidents: nearRows.map(({ incident }) => incident),
     furtherIncidents: furtherRows.map(({ incident }) => incident),
     feedIds,
-    coverageGap: feedIds.some(isRegionalFeed) ? undefined : "no-local-agency",
+    coverageGap: isServedByLocalAgency(position) ? undefined : "no-local-agency",
   };
 }
 
@@ -63,7 +64,9 @@ function getViewContent(
   };
   if (feedIds.length < overlappingFeedIds.length)
     return { ...content, coverageGap: "view-too-wide" };
-  return feedIds.some(isRegionalFeed) ? content : { ...content, coverageGap: "no-local-agency" };
+  return isServedByLocalAgency(viewport.center)
+    ? content
+    : { ...content, coverageGap: "no-local-agency" };
 }
 
 function getWorldwideContent(

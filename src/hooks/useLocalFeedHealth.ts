@@ -1,4 +1,4 @@
-import { isRegionalFeed, listCoveringFeedIds } from "../feeds/incidents/coverage";
+import { isServedByLocalAgency, listCoveringFeedIds } from "../feeds/incidents/coverage";
 import { INCIDENT_FEEDS } from "../feeds/incidents/registry";
 import type { FeedProblem } from "../lib/incidents/feedState";
 import { useFeedProblems } from "./useFeedProblems";
@@ -34,7 +34,7 @@ export function useLocalFeedHealth(): LocalFeedHealth {
   const problem = problems.find(({ kind }) => kind !== "loading") ?? problems[0];
   return {
     isCurrent: position !== undefined && problem === undefined,
-    hasLocalAgency: feedIds.some(isRegionalFeed),
+    hasLocalAgency: position !== undefined && isServedByLocalAgency(position),
     problem,
     summary: problem && summarizeProblem(problem),
   };

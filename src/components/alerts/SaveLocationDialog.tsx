@@ -2,7 +2,7 @@ import BellOff from "lucide-react-native/icons/bell-off";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 
-import { isRegionalFeed, listCoveringFeedIds } from "../../feeds/incidents/coverage";
+import { isServedByLocalAgency } from "../../feeds/incidents/coverage";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useSetting } from "../../hooks/useStore";
 import { formatCoordinate, formatDistance } from "../../lib/format/quantities";
@@ -37,7 +37,7 @@ export default function SaveLocationDialog({
   const radiusText = formatDistance(ALERT_RADIUS_KM, useSetting("units"));
   // A map that has been panned around the world reports longitudes beyond 180°.
   const point = { lat: coordinate.lat, lon: wrapLongitude(coordinate.lon) };
-  const hasLocalAgency = listCoveringFeedIds([point]).some(isRegionalFeed);
+  const hasLocalAgency = isServedByLocalAgency(point);
 
   function handleSave(name: string): void {
     const location = { id: createLocationId(), name, ...point };

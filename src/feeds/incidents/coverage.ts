@@ -1,7 +1,9 @@
+import { containsPoint } from "../../lib/geo/area";
 import { coversCoordinate } from "../../lib/incidents/regions";
 import type { Coordinate } from "../../models/geo";
 import { FEED_IDS, type FeedId } from "../../models/incident";
 import { INCIDENT_FEEDS } from "./registry";
+import { UNSERVED_AREAS } from "./unservedAreas";
 
 export function isRegionalFeed(feedId: FeedId): boolean {
   return INCIDENT_FEEDS[feedId].regions !== undefined;
@@ -18,5 +20,12 @@ export function listCoveringFeedIds(locations: readonly Coordinate[]): FeedId[] 
     FEED_IDS.filter((feedId) =>
       locations.some((location) => coversCoordinate(INCIDENT_FEEDS[feedId].regions, location)),
     ),
+  );
+}
+
+/** Returns true when a regional agency reports on `location`, and not only across its border. */
+export function isServedByLocalAgency(location: Coordinate): boolean {
+  return (
+    listCoveringFeedIds([location]).some(isRegionalFeed) && !containsPoint(UNSERVED_AREAS, location)
   );
 }
