@@ -14,7 +14,12 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
   updates: { enabled: false },
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    // Lets a serious warning through a Focus.
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+  },
   android: {
     package: APPLICATION_ID,
     // Keeps the stored position and saved locations out of cloud backups.

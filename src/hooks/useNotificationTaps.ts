@@ -34,7 +34,11 @@ export function useNotificationTaps(): void {
         case "spacecraft":
           return showSpacecraft(target.noradId);
         case "incident-list":
-          return navigation?.navigate("Tabs", { screen: "Incidents" }, { pop: true });
+          return navigation?.navigate(
+            "Tabs",
+            { screen: "Incidents", params: { scope: "near-me" } },
+            { pop: true },
+          );
         case "alert-settings":
           navigation?.navigate("Alerts");
           return showToast("The test alert reached you.");
