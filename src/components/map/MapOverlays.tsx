@@ -23,7 +23,7 @@ const STATUS_BAR_SCRIM = [PALETTE.backdrop, applyOpacity(PALETTE.black, 0)] as c
 const BOTTOM_OFFSET = 40;
 
 interface MapOverlaysProps {
-  /** Hides everything but the strip and banners, to leave room for the map above a sheet. */
+  /** Hides everything but the status and the banners, to leave room for the map above a sheet. */
   isSheetOpen: boolean;
   onOpenLayers: () => void;
 }
@@ -48,7 +48,7 @@ export default function MapOverlays({ isSheetOpen, onOpenLayers }: MapOverlaysPr
         onLayout={handleTopLayout}
         style={[styles.top, { paddingTop: insets.top + SPACING.sm }]}
       >
-        <LiveStrip />
+        <LiveStrip isCompact={isSheetOpen} />
         <DangerBanner />
         <SquawkBanner />
       </View>

@@ -15,9 +15,13 @@ import NearestIncidentItem from "./NearestIncidentItem";
 import StripItem from "./StripItem";
 import StripStatus from "./StripStatus";
 
-export default function LiveStrip(): ReactElement {
+interface LiveStripProps {
+  /** Shows only the status row. */
+  isCompact: boolean;
+}
+
+export default function LiveStrip({ isCompact }: LiveStripProps): ReactElement {
   const navigation = useNavigation();
-  const position = useStore("location", (state) => state.position);
   return (
     <OverlayCard>
       <View style={styles.statusRow}>
@@ -29,21 +33,28 @@ export default function LiveStrip(): ReactElement {
           onPress={() => navigation.navigate("Search")}
         />
       </View>
-      <View style={styles.itemRow}>
-        {position ? (
-          <>
-            <View style={styles.incidentSlot}>
-              <NearestIncidentItem origin={position} />
-            </View>
-            <View style={styles.aircraftSlot}>
-              <ClosestAircraftItem origin={position} />
-            </View>
-          </>
-        ) : (
-          <LocationItem />
-        )}
-      </View>
+      {!isCompact && <NearbyRow />}
     </OverlayCard>
+  );
+}
+
+function NearbyRow(): ReactElement {
+  const position = useStore("location", (state) => state.position);
+  return (
+    <View style={styles.itemRow}>
+      {position ? (
+        <>
+          <View style={styles.incidentSlot}>
+            <NearestIncidentItem origin={position} />
+          </View>
+          <View style={styles.aircraftSlot}>
+            <ClosestAircraftItem origin={position} />
+          </View>
+        </>
+      ) : (
+        <LocationItem />
+      )}
+    </View>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useLiveStatus } from "../../../hooks/useLiveStatus";
 import { useSetting, useStore } from "../../../hooks/useStore";
-import { getLiveStatus, type LiveStatus } from "../../../lib/aircraft/liveStatus";
+import type { LiveStatus } from "../../../lib/aircraft/liveStatus";
 import { formatDuration } from "../../../lib/format/times";
 import { OVERLAY_COLORS, type TextTone } from "../../../theme/colors";
 import { RADII, SPACING } from "../../../theme/layout";
@@ -19,11 +20,9 @@ const STATUS_STYLES: Record<LiveStatus, { label?: string; tone: TextTone }> = {
 /** The only part of the strip that renders every second. */
 export default function StripStatus(): ReactElement {
   const nowMs = useStore("clock", (state) => state.nowMs);
-  const isOnline = useStore("device", (state) => state.isOnline);
   const lastSuccessAt = useStore("aircraft", (state) => state.lastSuccessAt);
-  const lastError = useStore("aircraft", (state) => state.lastError);
   const isLayerOn = useSetting("layers").aircraft;
-  const status = getLiveStatus({ isLayerOn, isOnline, lastSuccessAt, lastError, nowMs });
+  const status = useLiveStatus();
   const { label, tone } = STATUS_STYLES[status];
   return (
     <View accessible style={styles.status}>
