@@ -1,3 +1,4 @@
+import { mapInBatches } from "../lib/batches";
 import { findSpacecraft, listStations } from "../lib/orbit/catalog";
 import { getGroundTrack } from "../lib/orbit/groundTrack";
 import { createSegment, renewSegments, type Segment } from "../lib/orbit/keyframes";
@@ -6,7 +7,7 @@ import { listStarlinkMarkers, STARLINK_MAX_ZOOM } from "../lib/orbit/starlinkMar
 import { hasIntervalElapsed, yieldToEventLoop } from "../lib/time";
 import { GLOBE_ZOOM_THRESHOLD } from "../models/camera";
 import type { GroundTrack, Spacecraft, StarlinkMarker } from "../models/spacecraft";
-import { SECOND_MS, type Timestamp } from "../models/time";
+import { MINUTE_MS, SECOND_MS, type Timestamp } from "../models/time";
 import type { Stores } from "../stores/stores";
 import type { PollingTask } from "./scheduler";
 
@@ -17,7 +18,8 @@ const FEATURES_PER_TRACK = 3;
 const TRACK_INTERVAL_MS = 15 * SECOND_MS;
 // After a longer pause, renewing the expired keyframes in one update would drop frames.
 const MAX_KEYFRAME_PAUSE_MS = 10 * SECOND_MS;
-const KEYFRAME_BATCH_SIZE = 500;
+// A build that appears to take longer was suspended, or the clock changed during it.
+const MAX_BUILD_DURATION_MS = MINUTE_MS;
 // One shared value, so that an empty layer does not look changed to the map on each update.
 const NONE: readonly never[] = [];
 
@@ -32,6 +34,7 @@ interface Keyframes {
   catalog: readonly Spacecraft[];
   segments: Segment[];
   renewedAt: Timestamp;
+  expiresAt: Timestamp;
 }
 
 type AnimationStores = Pick<
@@ -83,8 +86,7 @@ export function createSpacecraftAnimation(stores: AnimationStores): {
 
   function getUsableKeyframes(scene: Scene, nowMs: Timestamp): Keyframes | undefined {
     if (keyframes?.catalog !== scene.starlink) return undefined;
-    const pauseMs = nowMs - keyframes.renewedAt;
-    return pauseMs >= 0 && pauseMs <= MAX_KEYFRAME_PAUSE_MS ? keyframes : undefined;
+    return nowMs >= keyframes.renewedAt && nowMs <= keyframes.expiresAt ? keyframes : undefined;
   }
 
   async function rebuildKeyframes(): Promise<void> {
@@ -92,17 +94,21 @@ export function createSpacecraftAnimation(stores: AnimationStores): {
     const catalog = getScene(stores).starlink;
     const startedAt = stores.clock.getState().nowMs;
     const segments: Segment[] = [];
-    while (segments.length < catalog.length) {
-      await yieldToEventLoop();
+    // The store change that made this task due must render first.
+    await yieldToEventLoop();
+    await mapInBatches(catalog, (spacecraft) => {
       if (getScene(stores).starlink !== catalog) return;
-      for (const spacecraft of catalog.slice(
-        segments.length,
-        segments.length + KEYFRAME_BATCH_SIZE,
-      )) {
-        segments.push(createSegment(spacecraft, segments.length, startedAt));
-      }
-    }
-    keyframes = { catalog, segments, renewedAt: startedAt };
+      segments.push(createSegment(spacecraft, segments.length, startedAt));
+    });
+    if (segments.length < catalog.length) return;
+    // The pause counts from the end of the build, or a slow device would rebuild without end.
+    const builtAt = Math.min(Date.now(), startedAt + MAX_BUILD_DURATION_MS);
+    keyframes = {
+      catalog,
+      segments,
+      renewedAt: startedAt,
+      expiresAt: builtAt + MAX_KEYFRAME_PAUSE_MS,
+    };
   }
 
   function getStarlinkMarkers(
@@ -115,6 +121,7 @@ export function createSpacecraftAnimation(stores: AnimationStores): {
     if (!usableKeyframes || !viewport) return NONE;
     renewSegments(usableKeyframes.segments, nowMs);
     usableKeyframes.renewedAt = nowMs;
+    usableKeyframes.expiresAt = nowMs + MAX_KEYFRAME_PAUSE_MS;
     return listStarlinkMarkers(usableKeyframes.segments, viewport, maxCount, nowMs);
   }
 

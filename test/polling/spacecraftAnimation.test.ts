@@ -129,6 +129,24 @@ describe("markers", () => {
     expect(features.length).toBeLessThanOrEqual(700);
   });
 
+  it("draws Starlink on a device that takes 20 s to build the keyframes", async () => {
+    const { stores, getState } = await showMap(CITY_VIEWPORT, {
+      spacecraft: false,
+      starlink: true,
+    });
+    const propagate = sgp4.getMockImplementation();
+    // The build's first SGP4 call stands for the whole delay.
+    sgp4.mockImplementationOnce((...parameters) => {
+      jest.setSystemTime(Date.now() + 20 * SECOND_MS);
+      return propagate(...parameters);
+    });
+
+    stores.map.setState({ viewport: GLOBE_VIEWPORT });
+    await jest.advanceTimersByTimeAsync(SECOND_MS);
+
+    expect(getState().starlinkMarkers.length).toBeGreaterThan(100);
+  });
+
   it.each([
     ["forward", HOUR_MS],
     ["back", -HOUR_MS],

@@ -1,9 +1,9 @@
 import Papa from "papaparse";
 import { z } from "zod";
 
+import { mapInBatches } from "../../lib/batches";
 import { classifyRecord } from "../../lib/orbit/catalog";
 import { createSpacecraft, ommSchema } from "../../lib/orbit/omm";
-import { yieldToEventLoop } from "../../lib/time";
 import type { ElementGroup, Spacecraft } from "../../models/spacecraft";
 import { FeedError } from "../FeedError";
 import type { FeedResult } from "../FeedSource";
@@ -36,7 +36,7 @@ function parseCsvRows(header: string, lines: readonly string[]): Papa.ParseResul
   });
 }
 
-/** Passes the rows of `body` to `onRows`, one batch per turn of the event loop. */
+/** Passes the rows of `body` to `onRows`, in batches that yield to the event loop. */
 async function readCsvInBatches(
   body: string,
   url: string,
@@ -53,11 +53,14 @@ async function readCsvInBatches(
   if (parseCsvRows(header, lines.slice(-1)).errors.length > 0) {
     throw new FeedError("invalid-body", `The last CSV row from ${url} is truncated`);
   }
-  for (let startIndex = 0; startIndex < lines.length; startIndex += CSV_BATCH_SIZE) {
-    await yieldToEventLoop();
+  const startIndexes = Array.from(
+    { length: Math.ceil(lines.length / CSV_BATCH_SIZE) },
+    (_, batchIndex) => batchIndex * CSV_BATCH_SIZE,
+  );
+  await mapInBatches(startIndexes, (startIndex) => {
     const batch = lines.slice(startIndex, startIndex + CSV_BATCH_SIZE);
     onRows(parseCsvRows(header, batch).data, (startIndex + batch.length) / lines.length);
-  }
+  });
 }
 
 /** Parses a CelesTrak body and initialises SGP4 for each object that the app shows. */
