@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { Incident, Severity } from "../../models/incident";
-import type { Timestamp } from "../../models/time";
+import { SECOND_MS, type Timestamp } from "../../models/time";
 import type { FeedDependencies } from "../FeedSource";
 import { buildIncident, getHigherSeverity } from "./buildIncident";
 import { createIncidentSource } from "./createIncidentSource";
@@ -62,6 +62,11 @@ function getMagnitudeSeverity(magnitude = 0): Severity {
   return roundedMagnitude >= 4 ? "advice" : "info";
 }
 
+/** Reads milliseconds or seconds; no value is a plausible time in both units. */
+function readEpochTime(epochTime = NaN): Timestamp | undefined {
+  return readTimestamp(epochTime) ?? readTimestamp(epochTime * SECOND_MS);
+}
+
 function mapFeature(feature: unknown, nowMs: Timestamp): Incident | undefined {
   const { id, geometry, properties: quake } = featureSchema.parse(feature);
   if (id === "") throw new Error("Feature has no id");
@@ -106,8 +111,8 @@ function mapFeature(feature: unknown, nowMs: Timestamp): Incident | undefined {
         "Event number": id,
       },
       officialUrl: quake.url,
-      startedAt: readTimestamp(quake.time),
-      updatedAt: readTimestamp(quake.updated),
+      startedAt: readEpochTime(quake.time),
+      updatedAt: readEpochTime(quake.updated),
     },
     nowMs,
   );

@@ -21,6 +21,12 @@ describe("USGS", () => {
     expect(await loadIncidents("usgs", body)).toMatchObject([{ severity }]);
   });
 
+  it("reads a time in seconds as the same instant", async () => {
+    const body = createUsgsBody([{ ...quake, time: TEST_START_AT / 1000 }]);
+
+    expect(await loadIncidents("usgs", body)).toMatchObject([{ startedAt: TEST_START_AT }]);
+  });
+
   it("drops a deleted event", async () => {
     const body = createUsgsBody([{ ...quake, properties: { status: "DELETED" } }]);
 

@@ -18,7 +18,7 @@ export interface CountyData {
 const decodedArcs: number[][][] = [];
 
 function loadCountyData(): CountyData {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Defers evaluation to first use.
+  // Unlike an import, this evaluates the data on first use instead of at start-up.
   return require("./counties.json") as CountyData;
 }
 

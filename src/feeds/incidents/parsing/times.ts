@@ -6,7 +6,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, type Timestamp } from "../../../models/time
 export type TimeZone = (wallClockMs: number) => Timestamp;
 
 const MONTH_NAMES = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" ");
-const EARLIEST_TIMESTAMP = Date.UTC(1970, 0, 2);
+const EARLIEST_TIMESTAMP = Date.UTC(1990, 0, 1);
 const LATEST_TIMESTAMP = Date.UTC(2100, 0, 1);
 
 const ISO_DATE_PATTERN = /^(\d{4})-(\d\d)-(\d\d)[T ](.+)$/i;
@@ -101,7 +101,7 @@ export function parseTime(text: string | undefined, zone = UTC_ZONE): Timestamp 
 export function formatAgencyTime(isoText: string): string | undefined {
   const timestamp = parseTime(isoText);
   if (timestamp === undefined) return undefined;
-  const offsetText = /[+-]\d\d:\d\d$/.exec(isoText)?.[0] ?? "";
+  const offsetText = /[+-]\d\d:?\d\d$/.exec(isoText)?.[0] ?? "";
   const wallClock = new Date(timestamp + parseOffsetMs(offsetText));
   const hour = wallClock.getUTCHours();
   const minuteText = String(wallClock.getUTCMinutes()).padStart(2, "0");
