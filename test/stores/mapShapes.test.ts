@@ -31,7 +31,7 @@ function startShapeSource(viewport = CITY_VIEWPORT) {
 it("updates only the aircraft and their labels on a tick", () => {
   const { listSourcesChangedBy, setElapsedTime } = startShapeSource();
 
-  expect(listSourcesChangedBy(() => setElapsedTime(1_000))).toEqual(["aircraftLabels", "aircraft"]);
+  expect(listSourcesChangedBy(() => setElapsedTime(1_000))).toEqual(["aircraft", "aircraftLabels"]);
 });
 
 it("updates nothing once the last poll is 20 s old", () => {

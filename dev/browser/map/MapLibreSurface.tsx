@@ -20,6 +20,10 @@ import {
 } from "./previewMap";
 import { paintSpaceBackdrop } from "./spaceBackdrop";
 
+// The opacity gives the map its own compositing surface. Without one, Chromium's software
+// compositor crops the top of the canvas wherever an opaque view covers its bottom.
+const CONTAINER_STYLE = { position: "absolute", inset: 0, opacity: 0.99 } as const;
+
 function getEventCoordinate({ lngLat }: MapMouseEvent): Coordinate {
   return { lat: lngLat.lat, lon: lngLat.wrap().lng };
 }
@@ -93,7 +97,7 @@ export default function MapLibreSurface({
 
   return (
     <View style={styles.surface}>
-      <div ref={containerRef} style={{ position: "absolute", inset: 0 }} />
+      <div ref={containerRef} style={CONTAINER_STYLE} />
       <Text variant="footnote" style={[styles.credit, { bottom: ornamentInset + SPACING.xs }]}>
         © OpenStreetMap · GeoNames
       </Text>

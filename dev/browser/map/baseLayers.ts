@@ -9,10 +9,8 @@ const SYDNEY_METRES_PER_POINT_AT_ZOOM_0 = 65_000;
 
 interface BasePalette {
   land: string;
-  desert: string;
-  forest: string;
-  ice: string;
-  urban: string;
+  /** The opacity of the deserts, forests and ice on the globe. */
+  coverOpacity: number;
   reliefOpacity: number;
   /** The water on the globe and in a local view. */
   water: [string, string];
@@ -25,13 +23,10 @@ interface BasePalette {
 
 const PALETTES: Record<MapStyle, BasePalette> = {
   dark: {
-    land: "#212731",
-    desert: "#3A3A42",
-    forest: "#1F2C2F",
-    ice: "#566174",
-    urban: "#2C313E",
+    land: "#252B37",
+    coverOpacity: 0.3,
     reliefOpacity: 0.16,
-    water: ["#0C1730", "#0B111D"],
+    water: ["#0F2146", "#0B111D"],
     shore: "#3A4A66",
     road: "#565E72",
     border: "#5B6478",
@@ -40,10 +35,7 @@ const PALETTES: Record<MapStyle, BasePalette> = {
   },
   terrain3d: {
     land: "#62805F",
-    desert: "#B5A27A",
-    forest: "#456B4C",
-    ice: "#E5ECF2",
-    urban: "#8C9088",
+    coverOpacity: 0.7,
     reliefOpacity: 0.55,
     water: ["#2B5C94", "#2F6088"],
     shore: "#79A9C9",
@@ -54,10 +46,7 @@ const PALETTES: Record<MapStyle, BasePalette> = {
   },
   satellite: {
     land: "#33482B",
-    desert: "#B08E5C",
-    forest: "#1B361C",
-    ice: "#E8EEF4",
-    urban: "#66665E",
+    coverOpacity: 1,
     reliefOpacity: 0.6,
     water: ["#0A2550", "#0A2238"],
     shore: "#1F5C6E",
@@ -75,59 +64,6 @@ const TOWN_TIERS = [
   { minzoom: 5, minPopulation: 90, textSize: 12 },
   { minzoom: 2.6, minPopulation: 1_000, textSize: 13 },
 ];
-
-/** Returns a radius that keeps its size on the ground; `sizeAtZoom0` is in points. */
-function scaleWithGround(sizeAtZoom0: ExpressionSpecification): ExpressionSpecification {
-  return [
-    "interpolate",
-    ["exponential", 2],
-    ["zoom"],
-    0,
-    sizeAtZoom0,
-    12,
-    ["*", 4096, sizeAtZoom0],
-  ];
-}
-
-function createLandLayers(palette: BasePalette): LayerSpecification[] {
-  const { desert, forest, ice } = palette;
-  return [
-    { id: "base-land", type: "background", paint: { "background-color": palette.land } },
-    {
-      id: "base-biomes",
-      type: "circle",
-      source: "biomes",
-      maxzoom: 4.5,
-      paint: {
-        "circle-radius": scaleWithGround(["*", 1.9, ["get", "radiusDeg"]]),
-        "circle-color": ["match", ["get", "kind"], "desert", desert, "forest", forest, ice],
-        "circle-opacity": ["interpolate", ["linear"], ["zoom"], 3, 1, 4.5, 0],
-        "circle-blur": 0.8,
-        "circle-pitch-alignment": "map",
-      },
-    },
-    {
-      id: "base-relief",
-      type: "background",
-      paint: { "background-pattern": RELIEF_IMAGE_ID, "background-opacity": palette.reliefOpacity },
-    },
-    {
-      id: "base-urban",
-      type: "circle",
-      source: "towns",
-      minzoom: 4.5,
-      // Every suburb would add a layer of overdraw, which software rendering cannot afford.
-      filter: [">=", ["get", "population"], 12],
-      paint: {
-        "circle-radius": scaleWithGround(["*", 0.022, ["^", ["get", "population"], 0.28]]),
-        "circle-color": palette.urban,
-        "circle-opacity": 0.75,
-        "circle-blur": 0.9,
-        "circle-pitch-alignment": "map",
-      },
-    },
-  ];
-}
 
 function createLineLayer(source: string, color: string, width: number): LayerSpecification {
   return {
@@ -165,19 +101,52 @@ function createTownLayers(palette: BasePalette): LayerSpecification[] {
   }));
 }
 
+function createLandLayers(palette: BasePalette): LayerSpecification[] {
+  return [
+    { ...createLineLayer("land", palette.shore, 1.5), minzoom: 5 },
+    { id: "base-land", type: "fill", source: "land", paint: { "fill-color": palette.land } },
+    {
+      id: "base-land-cover",
+      type: "raster",
+      source: "landCover",
+      maxzoom: 4,
+      paint: {
+        "raster-opacity": ["interpolate", ["linear"], ["zoom"], 2.5, palette.coverOpacity, 4, 0],
+        "raster-saturation": palette.coverOpacity - 1,
+        "raster-fade-duration": 0,
+      },
+    },
+    {
+      id: "base-relief",
+      type: "fill",
+      source: "land",
+      paint: { "fill-pattern": RELIEF_IMAGE_ID, "fill-opacity": palette.reliefOpacity },
+    },
+  ];
+}
+
 export function createBaseLayers(mapStyle: MapStyle): LayerSpecification[] {
   const palette = PALETTES[mapStyle];
   const [globeWater, localWater] = palette.water;
+  const water: ExpressionSpecification = [
+    "interpolate",
+    ["linear"],
+    ["zoom"],
+    3,
+    globeWater,
+    6,
+    localWater,
+  ];
+  const widthAtZoom0: ExpressionSpecification = [
+    "/",
+    ["get", "widthM"],
+    SYDNEY_METRES_PER_POINT_AT_ZOOM_0,
+  ];
   return [
+    { id: "base-ocean", type: "background", paint: { "background-color": water } },
     ...createLandLayers(palette),
-    { ...createLineLayer("rivers", localWater, 1), maxzoom: 8 },
-    { ...createLineLayer("water", palette.shore, 1.5), minzoom: 5 },
-    {
-      id: "base-water",
-      type: "fill",
-      source: "water",
-      paint: { "fill-color": ["interpolate", ["linear"], ["zoom"], 3, globeWater, 7, localWater] },
-    },
+    { ...createLineLayer("rivers", localWater, 1), minzoom: 3, maxzoom: 8 },
+    { id: "base-lakes", type: "fill", source: "inlandWater", paint: { "fill-color": water } },
     {
       id: "base-waterways",
       type: "line",
@@ -186,7 +155,15 @@ export function createBaseLayers(mapStyle: MapStyle): LayerSpecification[] {
       layout: { "line-cap": "round", "line-join": "round" },
       paint: {
         "line-color": localWater,
-        "line-width": scaleWithGround(["/", ["get", "widthM"], SYDNEY_METRES_PER_POINT_AT_ZOOM_0]),
+        "line-width": [
+          "interpolate",
+          ["exponential", 2],
+          ["zoom"],
+          0,
+          widthAtZoom0,
+          16,
+          ["*", 2 ** 16, widthAtZoom0],
+        ],
       },
     },
     { ...createLineLayer("roads", palette.road, 1.3), minzoom: 7 },

@@ -22,6 +22,7 @@ import { createBaseLayers, LABEL_FONTS, RELIEF_IMAGE_ID } from "./baseLayers";
 import { createBaseSources } from "./baseSources";
 import { createReliefTexture } from "./reliefTexture";
 
+const IMAGE_SCALE = 3;
 const BUSY_RETRY_MS = 100;
 
 function createMarkerLayers(): LayerSpecification[] {
@@ -61,11 +62,10 @@ export async function addImages(map: MapLibreMap): Promise<void> {
   map.addImage(RELIEF_IMAGE_ID, createReliefTexture());
   await Promise.all(
     Object.entries(MARKER_IMAGES).map(async ([name, { image, sdf }]) => {
-      const { data } = await map.loadImage(Asset.fromModule(image).uri);
-      map.addImage(name, data, {
-        sdf,
-        pixelRatio: data.width / (Asset.fromModule(image).width ?? data.width),
-      });
+      // On the web an asset resolves to its 1x file, which is blurred on a phone-like screen.
+      const url = Asset.fromModule(image).uri.replace(/\.png$/, `@${IMAGE_SCALE}x.png`);
+      const { data } = await map.loadImage(url);
+      map.addImage(name, data, { sdf, pixelRatio: IMAGE_SCALE });
     }),
   );
 }

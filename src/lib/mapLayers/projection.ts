@@ -4,7 +4,7 @@ import { createBounds, getBoundsAround } from "../geo/bounds";
 import { EARTH_RADIUS_KM, RADIANS_PER_DEGREE } from "../geo/sphere";
 
 const TILE_SIZE = 512;
-const MAX_MERCATOR_LAT = 85.05;
+export const MAX_MERCATOR_LAT = 85.05;
 
 /** Returns the width of the Web Mercator world, in points. */
 export function getWorldSize(zoom: number): number {
