@@ -16,6 +16,8 @@ interface StoredValueOptions<T> {
 export interface StoredValue<T> {
   /** Resolves with undefined when the value is absent, invalid or unreadable. */
   read(): Promise<T | undefined>;
+  /** Returns true when the last `read` found the value invalid or unreadable, rather than absent. */
+  hasReadFailed(): boolean;
   /**
    * Resolves with false when `value` was not saved: the disk refused it, or no `read` has
    * reached the storage yet, so that saving would replace data which the caller has not seen.
@@ -28,13 +30,16 @@ export function createStoredValue<T>(options: StoredValueOptions<T>): StoredValu
   const envelopeSchema = z.object({ version: z.literal(version), data: schema });
   const enqueue = createSerialQueue();
   let hasBeenRead = false;
+  let hasLastReadFailed = false;
 
   async function readValue(): Promise<T | undefined> {
     try {
       const text = await storage.getItem(key);
       hasBeenRead = true;
+      hasLastReadFailed = false;
       return text === null ? undefined : envelopeSchema.parse(JSON.parse(text)).data;
     } catch (error) {
+      hasLastReadFailed = true;
       logFailure(`Reading storage key "${key}"`, error);
       return undefined;
     }
@@ -51,5 +56,9 @@ export function createStoredValue<T>(options: StoredValueOptions<T>): StoredValu
     }
   }
 
-  return { read: () => enqueue(readValue), write: (value) => enqueue(() => writeValue(value)) };
+  return {
+    read: () => enqueue(readValue),
+    hasReadFailed: () => hasLastReadFailed,
+    write: (value) => enqueue(() => writeValue(value)),
+  };
 }

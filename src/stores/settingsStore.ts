@@ -20,20 +20,36 @@ export function createSettingsStore({
 }: Pick<HeadlessServices, "storage" | "appInfo">): StoreApi<SettingsState> {
   const schema = createSettingsSchema(appInfo.regionCode);
   const storedSettings = createStoredValue({ storage, key: "settings", version: 1, schema });
+  // Settings are the only stored data that no feed can supply again.
+  const storedBackup = createStoredValue({ storage, key: "settings-backup", version: 1, schema });
+
+  async function readSettings(): Promise<Settings | undefined> {
+    const backup = await storedBackup.read();
+    let settings = await storedSettings.read();
+    // Until one read succeeds, every write is refused.
+    if (storedSettings.hasReadFailed()) settings = await storedSettings.read();
+    return settings ?? backup;
+  }
+
+  async function saveSettings(settings: Settings): Promise<boolean> {
+    const isSaved = await storedSettings.write(settings);
+    if (isSaved) await storedBackup.write(settings);
+    return isSaved;
+  }
 
   return createStore<SettingsState>((set, get) => ({
     settings: schema.parse({}),
     failedSaveCount: 0,
 
     restoreSettings: async () => {
-      const settings = await storedSettings.read();
+      const settings = await readSettings();
       if (settings) set({ settings });
     },
 
     updateSettings: (changes) => {
       const settings = { ...get().settings, ...changes };
       set({ settings });
-      void storedSettings.write(settings).then((isSaved) => {
+      void saveSettings(settings).then((isSaved) => {
         if (!isSaved) set({ failedSaveCount: get().failedSaveCount + 1 });
       });
     },
