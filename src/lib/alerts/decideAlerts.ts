@@ -138,6 +138,17 @@ function isBaselineOf(baseline: PendingBaseline, { incident, location }: AlertMa
   return baseline.feedId === incident.feedId && baseline.locationId === location.id;
 }
 
+/** Returns true for a serious warning that was issued while `baseline` waited for its feed. */
+function isIssuedDuringWait(
+  baseline: PendingBaseline,
+  incident: Incident,
+  nowMs: Timestamp,
+): boolean {
+  const issuedAt = incident.updatedAt ?? incident.startedAt;
+  if (issuedAt === undefined || getAlertChannel(incident) !== "serious") return false;
+  return issuedAt > baseline.requestedAt && issuedAt <= nowMs;
+}
+
 /** Applies the alert rule, which docs/alerts.md explains. It changes none of its arguments. */
 export function decideAlerts(history: AlertHistory, input: AlertInput): AlertDecision {
   const { snapshots, locations, nowMs } = input;
@@ -155,10 +166,12 @@ export function decideAlerts(history: AlertHistory, input: AlertInput): AlertDec
     return [{ ...snapshot, fetchedAt, feedId: id, keyRetentionMs, matches, knownLevels }];
   });
 
+  // Only its next listing can tell whether the entries of a watched feed have expired.
   const entries: AlertLogEntry[] = history.log.filter(
     ({ feedId, lastListedAt }) =>
       !listings.some((listing) => listing.feedId === feedId) &&
-      !hasIntervalElapsed(lastListedAt, MAX_ENTRY_AGE_MS, nowMs),
+      (feeds.some(({ id }) => id === feedId) ||
+        !hasIntervalElapsed(lastListedAt, MAX_ENTRY_AGE_MS, nowMs)),
   );
   for (const listing of listings) {
     const feedEntries = history.log.filter(({ feedId }) => feedId === listing.feedId);
@@ -179,14 +192,16 @@ export function decideAlerts(history: AlertHistory, input: AlertInput): AlertDec
   );
   const matches = listings.flatMap((listing) => listing.matches);
   for (const match of matches) {
-    if (takenBaselines.some((baseline) => isBaselineOf(baseline, match))) {
+    const baseline = takenBaselines.find((candidate) => isBaselineOf(candidate, match));
+    if (baseline && !isIssuedDuringWait(baseline, match.incident, nowMs)) {
       recordMatch(log, match, nowMs);
     }
   }
 
+  const pending = baselines.pending.filter((baseline) => !takenBaselines.includes(baseline));
   const dueMatches = matches.filter(
     (match) =>
-      !baselines.pending.some((baseline) => isBaselineOf(baseline, match)) &&
+      !pending.some((baseline) => isBaselineOf(baseline, match)) &&
       isNewsworthy(match.incident, history.knownLevelsByFeed[match.incident.feedId]) &&
       !isReported(log, match),
   );
@@ -199,7 +214,6 @@ export function decideAlerts(history: AlertHistory, input: AlertInput): AlertDec
     if (levels) knownLevelsByFeed[id] = levels;
   }
 
-  const pending = baselines.pending.filter((baseline) => !takenBaselines.includes(baseline));
   const routineMatches = matches.filter(({ incident }) => incident.isRoutine);
   return {
     alerts: groupIntoAlerts(dueMatches, log, history.knownLevelsByFeed, nowMs),
