@@ -19,7 +19,7 @@ export interface Endpoint {
   timeoutMs?: number;
 }
 
-/** Maps `rawRecords`, counting the malformed ones. Throws when every record is malformed. */
+/** Maps `rawRecords`, counting the malformed ones. Throws when no usable record remains beside them. */
 export async function mapRecords<T>(
   rawRecords: readonly unknown[],
   mapRecord: RecordMapper<T>,
@@ -37,11 +37,11 @@ export async function mapRecords<T>(
       firstError ??= error;
     }
   });
-  if (skippedCount > 0 && skippedCount === rawRecords.length) {
+  if (skippedCount > 0 && records.length === 0) {
     const cause = firstError instanceof z.ZodError ? z.prettifyError(firstError) : firstError;
     throw new FeedError(
       "invalid-body",
-      `All ${skippedCount} records from ${url} are malformed; the first: ${String(cause)}`,
+      `All ${skippedCount} relevant records from ${url} are malformed; the first: ${String(cause)}`,
     );
   }
   return { records, skippedCount };
