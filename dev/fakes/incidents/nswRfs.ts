@@ -81,7 +81,7 @@ function listIncidents(minutesAgo: MinutesAgo, request: FakeRequest): NswInciden
     { id: 900002, title: "Currawong Gorge", level: "Emergency Warning", status: "Not yet controlled", sizeHa: 9850, time: minutesAgo(4), ...createArea({ lat: -33.63, lon: 150.46 }, 5.5) },
     { id: 900003, title: "Quoll Creek Trail", sizeHa: 64, time: minutesAgo(37), ...createArea({ lat: -33.68, lon: 151.2 }, 0.5) },
     { id: 900004, title: "Brindle Rd, Tallow Flat", type: "Grass Fire", status: "Under control", sizeHa: 3, lat: -33.83, lon: 150.85, time: minutesAgo(72) },
-    { id: 900005, title: "Marram Reserve", level: "Planned Burn", type: "Hazard Reduction", status: "Under control", sizeHa: 45, time: minutesAgo(150), ...createArea({ lat: -33.765, lon: 151.11 }, 0.4) },
+    { id: 900005, title: "Marram Reserve", level: "Planned Burn", type: "Hazard Reduction", status: "Under control", sizeHa: 45, time: minutesAgo(150), ...createArea({ lat: -33.7, lon: 151.135 }, 0.4) },
     { id: 900006, title: "Wattle Spur Rd", level: "Not Applicable", type: "Flood/Storm/Tree Down", status: "Responding", lat: -33.72, lon: 151.03, time: minutesAgo(21) },
     { id: 900007, title: "Ironbark Crossing", level: "Not Applicable", type: "MVA/Transport", status: "Under control", lat: -34.1, lon: 150.98, time: minutesAgo(55) },
     { id: 900008, title: "Tallow Tops", sizeHa: 2600, time: minutesAgo(115), ...createArea({ lat: -32.95, lon: 150.85 }, 3) },

@@ -51,10 +51,11 @@ export function toTitleCase(text: string): string {
   );
 }
 
-/** Returns "A", "A, B" or "A, B and 3 more", naming at most `maxCount` of `names`. */
-export function summarizeNames(names: readonly string[], maxCount: number): string {
-  const namedText = names.slice(0, maxCount).join(", ");
-  return names.length > maxCount ? `${namedText} and ${names.length - maxCount} more` : namedText;
+/** Returns the first `leadingCount` of `names` and the rest in brief: "A, B and C", "A, B and 3 more". */
+export function summarizeNames(names: readonly string[], leadingCount: number): string {
+  const rest = names.slice(leadingCount);
+  const restText = rest.length > 1 ? `${rest.length} more` : rest[0];
+  return joinText([names.slice(0, leadingCount).join(", "), restText], " and ");
 }
 
 export function splitList(text: string, separator: string): string[] {
