@@ -6,6 +6,6 @@ export interface HttpRequest {
 }
 
 export interface HttpClient {
-  /** Resolves with the body of a 2xx response. Rejects with a `FeedError` otherwise. */
+  /** Resolves with the body of a response with status 200. Rejects with a `FeedError` otherwise. */
   getText(request: HttpRequest): Promise<string>;
 }

@@ -10,7 +10,7 @@ function createOversizedError(url: string): FeedError {
 }
 
 function convertError(error: unknown, { url, timeoutMs }: HttpRequest): FeedError {
-  if (isAxiosError(error) && error.response && error.response.status >= 300) {
+  if (isAxiosError(error) && error.response && error.response.status !== 200) {
     const { status } = error.response;
     return new FeedError("http-status", `GET ${url} returned status ${status}`, status);
   }
@@ -33,6 +33,7 @@ export function createAxiosHttpClient(userAgent: string): HttpClient {
         const response = await axios.get<string>(url, {
           headers: { "User-Agent": userAgent, ...headers },
           responseType: "text",
+          validateStatus: (status) => status === 200,
           signal: controller.signal,
           onDownloadProgress: ({ loaded }) => {
             onProgress?.(loaded);

@@ -1,3 +1,4 @@
+import { FeedError } from "../../src/feeds/FeedError";
 import { FakeHttpClient } from "../../dev/fakes/FakeHttpClient";
 import { MemoryStorage } from "../../dev/fakes/MemoryStorage";
 import { createRssBody } from "../../dev/fakes/incidents/wireFormat";
@@ -11,7 +12,7 @@ function readJson(relativePath) {
   return JSON.parse(readCapture(relativePath));
 }
 
-/** Answers each GDACS request with its page of `features`, or with no body past the end. */
+/** Answers each GDACS request with its page of `features`, or with status 204 past the end. */
 function serveGdacsPages(features) {
   return (url) => {
     const query = new URL(url).searchParams;
@@ -19,7 +20,9 @@ function serveGdacsPages(features) {
     const page = features
       .filter(({ properties }) => properties.eventtype === query.get("eventlist"))
       .slice(pageEnd - 100, pageEnd);
-    return page.length > 0 ? JSON.stringify({ features: page }) : "";
+    if (page.length === 0)
+      throw new FeedError("http-status", `GET ${url} returned status 204`, 204);
+    return JSON.stringify({ features: page });
   };
 }
 

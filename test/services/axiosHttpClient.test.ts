@@ -31,10 +31,10 @@ it("identifies the app in the User-Agent header", async () => {
   expect(body).toBe("Skyvane/1.0.0");
 });
 
-it("rejects status 429 with that status", async () => {
-  const result = requestFrom((request, response) => response.writeHead(429).end("Slow down"));
+it.each([204, 429])("rejects status %s with that status", async (status) => {
+  const result = requestFrom((request, response) => response.writeHead(status).end());
 
-  await expect(result).rejects.toMatchObject({ kind: "http-status", status: 429 });
+  await expect(result).rejects.toMatchObject({ kind: "http-status", status });
 });
 
 it("rejects with a timeout when the body never ends", async () => {

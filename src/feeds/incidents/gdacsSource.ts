@@ -5,9 +5,8 @@ import { DAY_MS, type Timestamp } from "../../models/time";
 import type { HttpClient } from "../../services/HttpClient";
 import { FeedError } from "../FeedError";
 import type { FeedDependencies, FeedResult } from "../FeedSource";
-import { parseJsonBody } from "../parseJsonBody";
 import { ACCURACY_LABEL, buildIncident } from "./buildIncident";
-import { createIncidentSource } from "./createIncidentSource";
+import { createIncidentSource, type FeedPart } from "./createIncidentSource";
 import type { IncidentSource } from "./IncidentSource";
 import {
   createFeatureSchema,
@@ -24,7 +23,7 @@ import { readShape } from "./parsing/geometry";
 import { convertHtmlToText } from "./parsing/html";
 import { capitalize, joinText, splitList, summarizeNames } from "./parsing/text";
 import { formatAgencyTime, parseTime } from "./parsing/times";
-import { fetchBody, mapRecords } from "./records";
+import { fetchJson, mapRecords } from "./records";
 
 export const GDACS_URL = "https://www.gdacs.org/gdacsapi/api/events/geteventlist/SEARCH";
 
@@ -123,41 +122,34 @@ function createPageUrl(type: EventType, pageNumber: number, nowMs: Timestamp): s
   return `${GDACS_URL}?eventlist=${type.code}&alertlevel=Green%3BOrange%3BRed&${dateQuery}&pageSize=${PAGE_SIZE}&pageNumber=${pageNumber}`;
 }
 
-/** Resolves with undefined when no event matches, which GDACS answers with status 204. */
+async function fetchPage(httpClient: HttpClient, url: string): Promise<unknown[]> {
+  try {
+    const endpoint = { url, headers: { Accept: "application/json" } };
+    return (await fetchJson(httpClient, endpoint, featureCollectionSchema)).features;
+  } catch (error) {
+    // GDACS answers with status 204 when no event matches and past the last page.
+    if (error instanceof FeedError && error.status === 204) return [];
+    throw error;
+  }
+}
+
 async function fetchEvents(
   httpClient: HttpClient,
   type: EventType,
   nowMs: Timestamp,
-): Promise<FeedResult<Incident> | undefined> {
+): Promise<FeedResult<Incident>> {
   const pages: unknown[][] = [];
   do {
-    const url = createPageUrl(type, pages.length + 1, nowMs);
-    const body = await fetchBody(httpClient, { url, headers: { Accept: "application/json" } });
-    if (body === "") break;
-    pages.push(parseJsonBody(body, featureCollectionSchema, url).features);
+    pages.push(await fetchPage(httpClient, createPageUrl(type, pages.length + 1, nowMs)));
   } while (pages[pages.length - 1]?.length === PAGE_SIZE && pages.length < MAX_PAGE_COUNT);
-  if (pages.length === 0) return undefined;
   return mapRecords(pages.flat(), (feature) => mapFeature(feature, nowMs), GDACS_URL);
 }
 
 export function createGdacsSource({ httpClient }: FeedDependencies): IncidentSource {
-  return {
-    async fetch(query) {
-      let emptyBodyCount = 0;
-      const parts = EVENT_TYPES.map((type) => ({
-        keyPrefix: `gdacs:${type.code}-`,
-        async load() {
-          const events = await fetchEvents(httpClient, type, query.nowMs);
-          if (!events) emptyBodyCount += 1;
-          return events ?? { records: [], skippedCount: 0 };
-        },
-      }));
-      const result = await createIncidentSource(...parts).fetch(query);
-      // The world is never without an event of every type, so these bodies were lost in transit.
-      if (emptyBodyCount === EVENT_TYPES.length) {
-        throw new FeedError("invalid-body", `Every body from ${GDACS_URL} was empty`);
-      }
-      return result;
-    },
-  };
+  return createIncidentSource(
+    ...EVENT_TYPES.map((type): FeedPart => ({
+      keyPrefix: `gdacs:${type.code}-`,
+      load: ({ nowMs }) => fetchEvents(httpClient, type, nowMs),
+    })),
+  );
 }

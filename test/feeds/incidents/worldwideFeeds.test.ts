@@ -87,8 +87,8 @@ describe("GDACS", () => {
     expect(await loadIncidents("gdacs", (url) => createGdacsPage(floods, url))).toHaveLength(230);
   });
 
-  it("reads an absent body for one type as no events", async () => {
-    const responses = { "": "", "=FL": createGdacsBody([flood]) };
+  it("reads status 204 for one type as no events", async () => {
+    const responses = { "": 204, "=FL": createGdacsBody([flood]) };
 
     expect(await createFeed("gdacs").poll(responses)).toMatchObject({
       records: [{ id: "gdacs:FL-1" }],
@@ -105,6 +105,18 @@ describe("GDACS", () => {
     expect(result).toMatchObject({
       records: [{ id: "gdacs:FL-1" }],
       partialErrors: [{ status: 400 }],
+    });
+  });
+
+  it("keeps the previous events of a type whose body is empty with status 200", async () => {
+    const feed = createFeed("gdacs");
+    await feed.poll((url) => createGdacsPage([flood], url));
+
+    const result = await feed.poll({ "": 204, "=FL": "" });
+
+    expect(result).toMatchObject({
+      records: [{ id: "gdacs:FL-1" }],
+      partialErrors: [{ kind: "invalid-body" }],
     });
   });
 
