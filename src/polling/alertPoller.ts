@@ -1,5 +1,5 @@
 import { getDistanceKm } from "../lib/geo/sphere";
-import { logFailure } from "../lib/logging";
+import { logFailure, runDetached } from "../lib/logging";
 import { hasIntervalElapsed } from "../lib/time";
 import type { AlertSnapshots } from "../models/alert";
 import type { Coordinate } from "../models/geo";
@@ -55,13 +55,6 @@ export function createAlertPoller({ services, stores }: PollerContext): AlertPol
   /** The value of `alertsOn` that the background task's registration reflects. */
   let registeredAlertsOn: boolean | undefined;
 
-  // Permissions change in system settings, so each return to the app reads them and checks again.
-  stores.device.subscribe(({ isForeground }, previous) => {
-    if (isForeground === previous.isForeground) return;
-    checkedState = undefined;
-    registeredAlertsOn = undefined;
-  });
-
   async function loadStoredState(): Promise<void> {
     const [checkTimes = {}, incidents] = await repository.runExclusive(() =>
       Promise.all([repository.checkTimes.read(), repository.notifiedIncidents.read()]),
@@ -116,6 +109,21 @@ export function createAlertPoller({ services, stores }: PollerContext): AlertPol
     await loadStoredState();
     await readNotificationAccess();
   }
+
+  /** The scheduler stops in the background, but a poll that it started can still finish there. */
+  function checkRemainingResults(): void {
+    if (stores.device.getState().isForeground || !checkedState || !isCheckDue(Date.now())) return;
+    runDetached("Checking alerts after leaving the foreground", checkAlerts(Date.now()));
+  }
+
+  stores.incidents.subscribe(checkRemainingResults);
+  stores.device.subscribe(({ isForeground }, previous) => {
+    checkRemainingResults();
+    if (!isForeground || previous.isForeground) return;
+    // Permissions change in system settings, so each return reads them and checks again.
+    checkedState = undefined;
+    registeredAlertsOn = undefined;
+  });
 
   return {
     restore: loadStoredState,

@@ -44,6 +44,7 @@ const checkTimesSchema = z.object({
 /** A stored value that stays in memory while the disk refuses it. */
 interface BufferedValue<T> {
   read(): Promise<T | undefined>;
+  hasReadFailed(): boolean;
   /** Skips the disk when it already holds `value`. */
   write(value: T): Promise<void>;
 }
@@ -72,11 +73,14 @@ function createBufferedValue<T>(
       }
       return latestValue;
     },
+    hasReadFailed: storedValue.hasReadFailed,
     async write(value) {
       if (value === latestValue && savedText !== undefined) return;
       latestValue = value;
       const text = JSON.stringify(value);
       if (text === savedText) return;
+      // Until one read succeeds, every write is refused.
+      if (storedValue.hasReadFailed()) await storedValue.read();
       savedText = (await storedValue.write(value)) ? text : undefined;
     },
   };

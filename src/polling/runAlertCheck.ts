@@ -94,7 +94,8 @@ async function checkExclusively(
   const nowMs = Date.now();
   const locations = listWatchedLocations(position, settings.savedLocations);
   // Check times without a history mean that the history was lost, not that alerts are new.
-  const fallbackHistory = checkTimes
+  const isHistoryLost = checkTimes !== undefined || repository.history.hasReadFailed();
+  const fallbackHistory = isHistoryLost
     ? { ...EMPTY_ALERT_HISTORY, baselines: skipBaselines(settings.alertFeeds, locations) }
     : EMPTY_ALERT_HISTORY;
   const decision = decideAlerts(storedHistory ?? fallbackHistory, {
