@@ -83,6 +83,8 @@ export interface FeedStatus {
   lastError?: string;
   /** True when the last result lacks the records of a failed request; `lastError` is then set. */
   isPartial?: boolean;
+  /** True when the last result lacks a malformed record, which could be anywhere. */
+  hasSkippedRecords?: boolean;
   consecutiveFailureCount: number;
 }
 

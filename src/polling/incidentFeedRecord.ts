@@ -28,6 +28,7 @@ const storedStatusSchema = z.object({
     lastSuccessAt: z.number().optional(),
     lastError: z.string().optional(),
     isPartial: z.boolean().optional(),
+    hasSkippedRecords: z.boolean().optional(),
     consecutiveFailureCount: z.int().min(0),
   }),
   unresolvedIds: z.array(z.string()).readonly(),

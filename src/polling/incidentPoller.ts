@@ -61,7 +61,7 @@ export function createIncidentPoller({ services, stores }: PollerContext): Incid
       status !== undefined &&
       activeFeedIds.includes(feedId) &&
       !isOffline() &&
-      isFeedDue(status, nowMs, retryFeedIds.has(feedId))
+      isFeedDue(feedId, status, nowMs, retryFeedIds.has(feedId))
     );
   }
 

@@ -1,5 +1,6 @@
 import { describeFeedError, FeedError } from "../feeds/FeedError";
 import type { IncidentFeedResult } from "../feeds/incidents/IncidentSource";
+import { INCIDENT_FEEDS } from "../feeds/incidents/registry";
 import { createSerialQueue } from "../lib/serialQueue";
 import { hasIntervalElapsed } from "../lib/time";
 import type { Coordinate } from "../models/geo";
@@ -21,7 +22,7 @@ export interface FeedSnapshot {
 }
 
 export interface RefreshOptions {
-  /** Shortens the minimum time since the last attempt from 5 minutes to 1. */
+  /** Shortens the minimum time since the last attempt from 5 minutes to 1, where allowed. */
   isRetry?: boolean;
   /** Asked after a request fails to connect; while true, that is not the feed's failure. */
   isOffline?: () => boolean;
@@ -48,12 +49,17 @@ interface FeedRepository {
 // repository. This queue makes reading and writing an attempt time one step between them.
 const enqueueAttempt = createSerialQueue();
 
-export function isFeedDue(status: FeedStatus, nowMs: Timestamp, isRetry = false): boolean {
+export function isFeedDue(
+  feedId: FeedId,
+  status: FeedStatus,
+  nowMs: Timestamp,
+  isRetry = false,
+): boolean {
   const { lastAttemptAt, lastSuccessAt, lastError } = status;
   // The process ended during the last request, or the result of that request was not saved.
   const isResultMissing = lastError === undefined && lastSuccessAt !== lastAttemptAt;
-  const intervalMs = isRetry || isResultMissing ? RETRY_INTERVAL_MS : POLL_INTERVAL_MS;
-  return hasIntervalElapsed(lastAttemptAt, intervalMs, nowMs);
+  const canRetry = (isRetry || isResultMissing) && !INCIDENT_FEEDS[feedId].forbidsRetries;
+  return hasIntervalElapsed(lastAttemptAt, canRetry ? RETRY_INTERVAL_MS : POLL_INTERVAL_MS, nowMs);
 }
 
 function isConnectionError(error: unknown): boolean {
@@ -65,11 +71,15 @@ function addFailure(status: FeedStatus, error: unknown, isPartial: boolean): Fee
   return { ...status, lastError: describeFeedError(error), isPartial, consecutiveFailureCount };
 }
 
-function addSuccess(status: FeedStatus, attemptAt: Timestamp, errors: unknown[]): FeedStatus {
-  const { lastAttemptAt } = status;
-  return errors.length > 0
-    ? addFailure({ ...status, lastSuccessAt: attemptAt }, errors[0], true)
-    : { lastAttemptAt, lastSuccessAt: attemptAt, consecutiveFailureCount: 0 };
+function addSuccess(
+  status: FeedStatus,
+  attemptAt: Timestamp,
+  { partialErrors, skippedCount }: IncidentFeedResult,
+): FeedStatus {
+  const success = { lastSuccessAt: attemptAt, hasSkippedRecords: skippedCount > 0 || undefined };
+  return partialErrors.length > 0
+    ? addFailure({ ...status, ...success }, partialErrors[0], true)
+    : { lastAttemptAt: status.lastAttemptAt, ...success, consecutiveFailureCount: 0 };
 }
 
 function createFeedRepository(services: HeadlessServices, feedId: FeedId): FeedRepository {
@@ -94,7 +104,7 @@ function createFeedRepository(services: HeadlessServices, feedId: FeedId): FeedR
   ): Promise<FeedSnapshot | undefined> {
     await record.synchronize();
     const previous = getSnapshot();
-    if (!isFeedDue(previous.status, attemptAt, isRetry)) return undefined;
+    if (!isFeedDue(feedId, previous.status, attemptAt, isRetry)) return undefined;
     await record.save({ status: { ...previous.status, lastAttemptAt: attemptAt } });
     return previous;
   }
@@ -103,7 +113,7 @@ function createFeedRepository(services: HeadlessServices, feedId: FeedId): FeedR
     const { list, status } = record.getContent();
     await record.save({
       list: await reviseIncidentList(list, result.records, attemptAt),
-      status: addSuccess(status, attemptAt, result.partialErrors),
+      status: addSuccess(status, attemptAt, result),
       unresolvedIds: result.unresolvedIds,
     });
   }
@@ -131,9 +141,9 @@ function createFeedRepository(services: HeadlessServices, feedId: FeedId): FeedR
       if (status.lastSuccessAt !== previous.status.lastSuccessAt) return;
       if ("result" in outcome) return saveResult(outcome.result, attemptAt);
       const isDeviceFault = isConnectionError(outcome.error) && isOffline?.();
-      return record.save({
-        status: isDeviceFault ? previous.status : addFailure(status, outcome.error, false),
-      });
+      if (!isDeviceFault) return record.save({ status: addFailure(status, outcome.error, false) });
+      // Withdrawing the attempt makes the feed due on reconnecting.
+      if (!INCIDENT_FEEDS[feedId].forbidsRetries) return record.save({ status: previous.status });
     });
     return getSnapshot();
   }

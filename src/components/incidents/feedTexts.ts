@@ -47,5 +47,8 @@ export function describeFeed(facts: FeedFacts): { text: string; tone: TextTone }
     const problem = status.isPartial ? "Incomplete" : "Last check failed";
     return { text: `${problem}: ${status.lastError}\n${dataText}`, tone: "caution" };
   }
+  if (status?.hasSkippedRecords) {
+    return { text: `Incomplete: Some reports couldn't be read\n${dataText}`, tone: "caution" };
+  }
   return { text: hasData ? dataText : "Checking…", tone: "mutedForeground" };
 }

@@ -22,6 +22,8 @@ export interface IncidentFeedInfo {
   attributionUrl: string;
   /** How long a `notificationKey` must be unlisted before it denotes a new event. */
   keyRetentionMs: number;
+  /** True when the agency's terms allow one request per poll interval, counting failed ones. */
+  forbidsRetries?: boolean;
 }
 
 export interface IncidentQuery {

@@ -118,6 +118,7 @@ export const INCIDENT_FEEDS: Record<FeedId, IncidentFeedInfo> = {
       "© State of Western Australia acting through the Department of Fire and Emergency Services. For current information go to www.emergency.wa.gov.au.",
     attributionUrl: "https://www.emergency.wa.gov.au/",
     keyRetentionMs: UNIQUE_KEY_RETENTION_MS,
+    forbidsRetries: true,
   },
   nws: {
     id: "nws",

@@ -40,5 +40,5 @@ export function getFeedProblemKind(conditions: FeedConditions): FeedProblemKind 
   if (!isOnline) return "offline";
   if (status?.lastError !== undefined) return status.isPartial ? "incomplete" : "failed";
   if (hasIntervalElapsed(status?.lastSuccessAt, MAX_CURRENT_AGE_MS, nowMs)) return "loading";
-  return unresolvedCount > 0 ? "incomplete" : undefined;
+  return unresolvedCount > 0 || status?.hasSkippedRecords ? "incomplete" : undefined;
 }
