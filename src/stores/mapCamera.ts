@@ -124,10 +124,18 @@ export function createMapCamera(stores: Stores, initialEnvironment: CameraEnviro
     );
   }
 
+  /** True when the sheet has closed, or the strip above an open sheet has changed its height. */
+  function isSheetPaddingOutdated(): boolean {
+    const { top, bottom } = moves.getState().padding;
+    const padding = getPadding();
+    return bottom > 0 && (bottom !== padding.bottom || top !== padding.top);
+  }
+
   /** Repeats a move that is still in progress, which the new one would otherwise cut short. */
-  function removeSheetPadding(): void {
-    const { center, zoom, pitchDeg, bearingDeg } = moves.getState();
-    moveCamera(isMoveInProgress() ? { center, zoom, pitchDeg, bearingDeg } : {}, "ease");
+  function updatePadding(): void {
+    const { center, zoom, pitchDeg, bearingDeg, curve } = moves.getState();
+    if (isMoveInProgress()) moveCamera({ center, zoom, pitchDeg, bearingDeg }, curve);
+    else moveCamera({}, "ease");
   }
 
   function publishViewport(): void {
@@ -173,8 +181,8 @@ export function createMapCamera(stores: Stores, initialEnvironment: CameraEnviro
       if (!isMoveInProgress() && !isSameCoordinate(followedPosition, moves.getState().center)) {
         moveCamera({ center: followedPosition }, "linear");
       }
-    } else if (moves.getState().padding.bottom > 0 && !stores.selection.getState().selection) {
-      removeSheetPadding();
+    } else if (isSheetPaddingOutdated()) {
+      updatePadding();
     }
     if (!hasMapLoaded && (status === "ready" || status === "unreachable")) {
       hasMapLoaded = true;

@@ -75,6 +75,16 @@ describe("a target", () => {
     expect(getMove()).toMatchObject({ center: PERTH, padding: { top: 120, bottom: 380 } });
   });
 
+  it("stays centred when the strip shrinks for the sheet", () => {
+    const { stores, setTarget, getMove } = startCamera();
+    selectAircraft(stores);
+    setTarget({ center: PERTH });
+
+    stores.map.setState({ topInset: 70 });
+
+    expect(getMove()).toMatchObject({ center: PERTH, padding: { top: 70, bottom: 380 } });
+  });
+
   it("is reached without animation under reduced motion", () => {
     const { setTarget, getMove } = startCamera({ isMotionReduced: true });
 

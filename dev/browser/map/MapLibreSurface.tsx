@@ -20,9 +20,9 @@ import {
 } from "./previewMap";
 import { paintSpaceBackdrop } from "./spaceBackdrop";
 
-// The opacity gives the map its own compositing surface. Without one, Chromium's software
+// The filter gives the map its own compositing surface. Without one, Chromium's software
 // compositor crops the top of the canvas wherever an opaque view covers its bottom.
-const CONTAINER_STYLE = { position: "absolute", inset: 0, opacity: 0.99 } as const;
+const CONTAINER_STYLE = { position: "absolute", inset: 0, filter: "blur(0)" } as const;
 
 function getEventCoordinate({ lngLat }: MapMouseEvent): Coordinate {
   return { lat: lngLat.lat, lon: lngLat.wrap().lng };

@@ -168,7 +168,7 @@ export function createBaseLayers(mapStyle: MapStyle): LayerSpecification[] {
     },
     { ...createLineLayer("roads", palette.road, 1.3), minzoom: 7 },
     { ...createLineLayer("states", palette.border, 0.5), minzoom: 2.5 },
-    createLineLayer("countries", palette.border, 0.7),
+    { ...createLineLayer("countries", palette.border, 0.7), minzoom: 2 },
     ...createTownLayers(palette),
   ];
 }
