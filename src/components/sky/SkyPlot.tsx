@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { getCompassPoint } from "../../lib/format/directions";
@@ -112,7 +112,12 @@ interface CompassLabelProps {
   rotationDeg: number;
 }
 
-function CompassLabel({ bearingDeg, radius, rotationDeg }: CompassLabelProps): ReactElement {
+// The markers move each second, and the compass labels do not.
+const CompassLabel = memo(function CompassLabel({
+  bearingDeg,
+  radius,
+  rotationDeg,
+}: CompassLabelProps): ReactElement {
   const { x, y } = getPolarPoint(bearingDeg, radius);
   const isCardinal = bearingDeg % 90 === 0;
   return (
@@ -127,7 +132,7 @@ function CompassLabel({ bearingDeg, radius, rotationDeg }: CompassLabelProps): R
       </RotatedView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Unclipped, the corners of a rotated layer would take the touches of neighbouring controls.

@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "../../hooks/useTheme";
@@ -15,12 +15,7 @@ interface IconTileProps {
 }
 
 /** An icon on a tint of its own colour. */
-export default function IconTile({
-  icon: Icon,
-  color,
-  size = 36,
-  isRound = false,
-}: IconTileProps): ReactElement {
+function IconTile({ icon: Icon, color, size = 36, isRound = false }: IconTileProps): ReactElement {
   const theme = useTheme();
   const iconColor = color ?? theme.accent;
   const tileStyle = {
@@ -35,6 +30,9 @@ export default function IconTile({
     </View>
   );
 }
+
+// An icon is a dozen SVG components, and tiles sit beside values that change each second.
+export default memo(IconTile);
 
 const styles = StyleSheet.create({
   tile: { alignItems: "center", justifyContent: "center" },
