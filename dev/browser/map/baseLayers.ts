@@ -36,7 +36,7 @@ const PALETTES: Record<MapStyle, BasePalette> = {
   terrain3d: {
     land: "#62805F",
     coverOpacity: 0.7,
-    reliefOpacity: 0.55,
+    reliefOpacity: 0.38,
     water: ["#2B5C94", "#2F6088"],
     shore: "#79A9C9",
     road: "#E8DDB5",
@@ -47,7 +47,7 @@ const PALETTES: Record<MapStyle, BasePalette> = {
   satellite: {
     land: "#33482B",
     coverOpacity: 1,
-    reliefOpacity: 0.6,
+    reliefOpacity: 0.45,
     water: ["#0A2550", "#0A2238"],
     shore: "#1F5C6E",
     road: "#A9A58F",

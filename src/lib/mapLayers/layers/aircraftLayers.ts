@@ -20,8 +20,7 @@ export const COVERAGE_LAYERS: MapLayer[] = [
     id: "coverage-edge",
     type: "line",
     paint: {
-      "line-color": PALETTE.white,
-      "line-opacity": 0.45,
+      "line-color": AIRCRAFT_COLORS.ground,
       "line-width": 1,
       "line-dasharray": [3, 3],
     },

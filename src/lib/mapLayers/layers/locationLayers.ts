@@ -1,4 +1,4 @@
-import { MAP_COLORS, PALETTE } from "../../../theme/colors";
+import { DARK_COLORS, PALETTE } from "../../../theme/colors";
 import { ALWAYS_VISIBLE_ICON, interpolateByZoom, LABEL_PAINT, type MapLayer } from "./MapLayer";
 
 export const ALERT_RING_LAYERS: MapLayer[] = [
@@ -6,7 +6,7 @@ export const ALERT_RING_LAYERS: MapLayer[] = [
     id: "alert-ring",
     type: "line",
     minzoom: 5,
-    paint: { "line-color": MAP_COLORS.selection, "line-opacity": 0.7, "line-width": 1 },
+    paint: { "line-color": DARK_COLORS.accent, "line-opacity": 0.9, "line-width": 1 },
   },
 ];
 
@@ -54,7 +54,7 @@ export const SAVED_LOCATION_LABEL_LAYERS: MapLayer[] = [
       "text-field": ["get", "label"],
       "text-size": 12,
       "text-anchor": "top",
-      "text-offset": [0, 0.8],
+      "text-offset": [0, 0.3],
     },
     paint: LABEL_PAINT,
   },
