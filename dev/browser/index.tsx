@@ -11,7 +11,7 @@ import { createMapsAppRoutingService } from "../../src/services/mapsAppRoutingSe
 import { createSimulatedDevice } from "../fakes/createSimulatedDevice";
 import { SCENARIO_IDS, type ScenarioId } from "../scenarios";
 import SimulatedApp from "../SimulatedApp";
-import MapLibreSurface from "./map/MapLibreSurface";
+import { getSimulatedSurface } from "./map/simulatedMapStatus";
 import { ToastNotifier } from "./ToastNotifier";
 
 const parameters = new URLSearchParams(window.location.search);
@@ -29,14 +29,19 @@ const links: LinkOpener = {
   openSystemSettings: async () => window.alert("On a phone, this opens Skyvane's system settings."),
 };
 
+const device = createSimulatedDevice({ scenarioId, liveHttpClient });
+if (parameters.get("feeds") === "pending") {
+  device.httpClient.setResponse("https://", () => new Promise(() => undefined));
+}
+
 const services: AppServices = {
-  ...createSimulatedDevice({ scenarioId, liveHttpClient }),
+  ...device,
   notifier: new ToastNotifier(scenarioId === "first-run" ? "undetermined" : "granted"),
   speech: { speak: (text) => window.speechSynthesis.speak(new SpeechSynthesisUtterance(text)) },
   haptics: { play: () => undefined },
   links,
   routing: createMapsAppRoutingService(links, { os: "android", version: 0 }),
-  MapSurface: MapLibreSurface,
+  MapSurface: getSimulatedSurface(parameters.get("map")),
 };
 
 // Browser tests and the developer console change the stand-ins through this global.

@@ -8,8 +8,8 @@ body {
   margin: 0 auto;
 }
 
-#root * {
-  font-family: -apple-system, BlinkMacSystemFont, Roboto, "Segoe UI", sans-serif;
+body * {
+  font-family: -apple-system, BlinkMacSystemFont, Roboto, "Segoe UI", sans-serif !important;
 }
 
 /* The element from which react-native-safe-area-context measures the insets. */

@@ -15,6 +15,8 @@ const ACTION_TIMEOUT_MS = 90_000;
 export interface PreviewOptions {
   baseUrl: string;
   scenarioId?: ScenarioId;
+  /** Further query parameters of the preview: `{ map: "no-token" }`, `{ feeds: "pending" }`. */
+  parameters?: Record<string, string>;
   colorScheme?: "light" | "dark";
   viewport?: { width: number; height: number };
   deviceScaleFactor?: number;
@@ -53,7 +55,9 @@ export async function openPreview(browser: Browser, options: PreviewOptions): Pr
     },
   );
   await prepare?.(page);
-  await page.goto(`${baseUrl}/?scenario=${scenarioId}${respond ? "&feeds=live" : ""}`);
+  const query = new URLSearchParams({ scenario: scenarioId, ...options.parameters });
+  if (respond) query.set("feeds", "live");
+  await page.goto(`${baseUrl}/?${query}`);
   await page.getByLabel("Simulated data").waitFor();
   return page;
 }
