@@ -1,14 +1,14 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useState, type ReactElement } from "react";
-import { StyleSheet, useColorScheme } from "react-native";
+import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import ToastHost from "./components/ui/ToastHost";
 import { RuntimeContext } from "./hooks/useRuntime";
 import { useRuntimeLifecycle } from "./hooks/useRuntimeLifecycle";
-import { ThemeContext } from "./hooks/useTheme";
+import { ThemeContext, useSystemTheme } from "./hooks/useTheme";
 import RootNavigator from "./navigation/RootNavigator";
 import { createRuntime } from "./polling/runtime";
 import type { AppServices } from "./services/AppServices";
@@ -24,8 +24,8 @@ interface AppProps {
 export default function App({ services }: AppProps): ReactElement {
   const [runtime] = useState(() => createRuntime(services));
   const isRestored = useRuntimeLifecycle(runtime);
-  const isDark = useColorScheme() === "dark";
-  const theme = isDark ? DARK_COLORS : LIGHT_COLORS;
+  const theme = useSystemTheme();
+  const isDark = theme === DARK_COLORS;
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.background }]}>
       <SafeAreaProvider>

@@ -117,7 +117,7 @@ describe("content", () => {
   it("shows a dash for a start time that the agency does not publish", async () => {
     await openSheet();
 
-    expect(screen.getByLabelText("Started: —")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Start time: —")).toBeOnTheScreen();
   });
 
   it("shows the agency's attribution and the emergency number", async () => {

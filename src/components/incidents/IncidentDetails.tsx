@@ -3,29 +3,45 @@ import History from "lucide-react-native/icons/history";
 import Phone from "lucide-react-native/icons/phone";
 import Siren from "lucide-react-native/icons/siren";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { INCIDENT_FEEDS } from "../../feeds/incidents/registry";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useNow } from "../../hooks/useStore";
 import { getEmergencyAdvice } from "../../lib/emergencyNumbers";
-import { formatCoordinate, MISSING_VALUE } from "../../lib/format/quantities";
+import { formatCoordinate } from "../../lib/format/quantities";
 import { formatAge, formatDateTime } from "../../lib/format/times";
 import { listReports } from "../../lib/incidents/earthquakes";
 import type { Incident } from "../../models/incident";
-import { MINUTE_MS } from "../../models/time";
-import { SPACING } from "../../theme/layout";
+import { MINUTE_MS, type Timestamp } from "../../models/time";
 import KeyValueRow from "../ui/KeyValueRow";
 import Notice from "../ui/Notice";
 import RowGroup from "../ui/RowGroup";
 import Section from "../ui/Section";
-import StatTiles from "../ui/StatTiles";
+import StatTiles, { type Stat } from "../ui/StatTiles";
 import Text from "../ui/Text";
 import { CATEGORY_LABELS } from "./categoryIcons";
 import ReportCredit from "./ReportCredit";
 
+// Two lines of a half-width tile.
+const MAX_NARROW_STATUS_LENGTH = 20;
+
 interface IncidentDetailsProps {
   incident: Incident;
+}
+
+/** Returns a tile for each value that the agency publishes. */
+function listStats({ status, startedAt, updatedAt }: Incident, nowMs: Timestamp): Stat[] {
+  const times: Stat[] = [];
+  if (startedAt !== undefined) {
+    const label = startedAt > nowMs + MINUTE_MS ? "Starts" : "Started";
+    times.push({ icon: CalendarClock, label, value: formatAge(startedAt, nowMs) });
+  }
+  if (updatedAt !== undefined) {
+    times.push({ icon: History, label: "Updated", value: formatAge(updatedAt, nowMs) });
+  }
+  if (!status) return times;
+  const isWide = times.length !== 1 || status.length > MAX_NARROW_STATUS_LENGTH;
+  return [{ icon: Siren, label: "Status", value: status, isWide }, ...times];
 }
 
 /** Everything that the agency publishes about `incident`, with its credit. */
@@ -34,8 +50,7 @@ export default function IncidentDetails({ incident }: IncidentDetailsProps): Rea
   const nowMs = useNow(MINUTE_MS);
   const { startedAt, updatedAt } = incident;
   const { agencyName } = INCIDENT_FEEDS[incident.feedId];
-  const startLabel =
-    startedAt !== undefined && startedAt > nowMs + MINUTE_MS ? "Starts" : "Started";
+  const stats = listStats(incident, nowMs);
   const paragraphs = incident.description.split(/\n\s*\n/).filter((text) => text.trim() !== "");
   const fields: [label: string, value: string][] = [
     ["Agency", agencyName],
@@ -48,17 +63,7 @@ export default function IncidentDetails({ incident }: IncidentDetailsProps): Rea
   const agencyFields = Object.entries(incident.extra);
   return (
     <>
-      <View style={styles.tiles}>
-        <StatTiles
-          stats={[{ icon: Siren, label: "Status", value: incident.status || MISSING_VALUE }]}
-        />
-        <StatTiles
-          stats={[
-            { icon: CalendarClock, label: startLabel, value: formatAge(startedAt, nowMs) },
-            { icon: History, label: "Updated", value: formatAge(updatedAt, nowMs) },
-          ]}
-        />
-      </View>
+      {stats.length > 0 && <StatTiles stats={stats} />}
       {paragraphs.length > 0 && (
         <Section title="Description">
           {paragraphs.map((paragraph, index) => (
@@ -93,7 +98,3 @@ export default function IncidentDetails({ incident }: IncidentDetailsProps): Rea
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { gap: SPACING.sm },
-});

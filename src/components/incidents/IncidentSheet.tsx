@@ -7,6 +7,7 @@ import { useSetting, useStore } from "../../hooks/useStore";
 import { describeProximity } from "../../lib/format/incidents";
 import { parseFeedId } from "../../lib/incidents/identity";
 import { getIncidentProximity } from "../../lib/incidents/proximity";
+import { isSerious } from "../../models/incident";
 import Badge from "../ui/Badge";
 import DetailSheet from "../ui/DetailSheet";
 import Notice from "../ui/Notice";
@@ -55,6 +56,7 @@ export default function IncidentSheet({ incidentId }: IncidentSheetProps): React
       title={incident.title}
       subtitle={joinSourceNames(incident)}
       sentence={proximity && describeProximity(proximity, units)}
+      sentenceTone={proximity?.isInside && isSerious(incident.severity) ? "danger" : "accent"}
       actions={<IncidentActions incident={incident} />}
     >
       <IncidentNotices feedId={incident.feedId} isNoLongerListed={isNoLongerListed} />

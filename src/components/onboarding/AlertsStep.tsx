@@ -20,12 +20,12 @@ const NOTIFICATION_BENEFITS: Benefit[] = [
   {
     icon: TrendingUp,
     title: "Only what's new",
-    text: "One alert when it starts, and another if it gets worse.",
+    text: "One alert at the start, one if it worsens.",
   },
   {
     icon: House,
     title: "The places you care about",
-    text: "Save home or a relative's house, and hear about them too.",
+    text: "Watch home or a relative's house too.",
   },
   {
     icon: Clock,
@@ -48,7 +48,7 @@ const BACKGROUND_BENEFITS: Benefit[] = [
   {
     icon: Settings,
     title: "What to choose",
-    text: "Pick “Always” or “Allow all the time” on the next screen.",
+    text: "Pick “Always” or “Allow all the time”.",
   },
 ];
 

@@ -13,7 +13,7 @@ const BENEFITS: Benefit[] = [
   {
     icon: Flame,
     title: "How close is it?",
-    text: "See how far each fire, flood or warning is from you.",
+    text: "See how far away each fire or flood is.",
   },
   {
     icon: Plane,
@@ -23,7 +23,7 @@ const BENEFITS: Benefit[] = [
   {
     icon: Lock,
     title: "Your position stays here",
-    text: "Distances are worked out on this phone. Providers only see a rough area.",
+    text: "Data providers only see a rough area.",
   },
 ];
 
@@ -49,7 +49,7 @@ export default function LocationStep({ onDone }: LocationStepProps): ReactElemen
       benefits={BENEFITS}
       primaryAction={{ label: "Turn on location", onPress: handleAllow }}
       secondaryAction={{ label: "Not now", onPress: onDone }}
-      note="The map works without it. You can change this in your phone's settings."
+      note="The map works without it. You can change this later."
     />
   );
 }

@@ -1,12 +1,15 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SPACING } from "../../theme/layout";
 import IconTile from "../ui/IconTile";
 import Text from "../ui/Text";
 import BenefitList, { type Benefit } from "./BenefitList";
 import OnboardingStep, { type OnboardingStepProps } from "./OnboardingStep";
+
+// 88 points on a large phone; a small one keeps its benefits above the buttons.
+const ICON_HEIGHT_FRACTION = 0.104;
 
 interface PermissionStepProps extends Omit<OnboardingStepProps, "children"> {
   icon: LucideIcon;
@@ -23,10 +26,11 @@ export default function PermissionStep({
   benefits,
   ...stepProps
 }: PermissionStepProps): ReactElement {
+  const { height } = useWindowDimensions();
   return (
     <OnboardingStep {...stepProps}>
       <View style={styles.introduction}>
-        <IconTile icon={icon} size={80} isRound />
+        <IconTile icon={icon} size={Math.round(height * ICON_HEIGHT_FRACTION)} isRound />
         <Text role="heading" variant="title" style={styles.centered}>
           {title}
         </Text>

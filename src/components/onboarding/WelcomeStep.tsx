@@ -26,7 +26,7 @@ export default function WelcomeStep({ onDone }: WelcomeStepProps): ReactElement 
           </Text>
         </View>
         <Text variant="lead" tone="mutedForeground">
-          Aircraft, emergencies and spacecraft,{" "}
+          Aircraft, emergencies and spacecraft,{"\n"}
           <Text variant="lead" tone="accent">
             live on one map.
           </Text>

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useSheetHeight } from "../../hooks/useSheetHeight";
 import { useStore } from "../../hooks/useStore";
+import type { TextTone } from "../../theme/colors";
 import { SPACING } from "../../theme/layout";
 import Sheet from "./Sheet";
 import Text from "./Text";
@@ -18,6 +20,7 @@ interface DetailSheetProps {
   icon?: ReactNode;
   /** One plain sentence that relates the selection to the user. */
   sentence?: ReactNode;
+  sentenceTone?: TextTone;
   actions?: ReactNode;
   children?: ReactNode;
 }
@@ -29,10 +32,12 @@ export default function DetailSheet({
   subtitle,
   icon,
   sentence,
+  sentenceTone = "accent",
   actions,
   children,
 }: DetailSheetProps): ReactElement {
   const clearSelection = useStore("selection", (state) => state.clearSelection);
+  useAnnouncement(title);
   return (
     <Sheet
       openHeight={useSheetHeight()}
@@ -58,7 +63,7 @@ export default function DetailSheet({
           </View>
         </View>
         {sentence !== undefined && (
-          <Text isTabular variant="rowTitle" tone="accent" style={styles.sentence}>
+          <Text isTabular variant="rowTitle" tone={sentenceTone} style={styles.sentence}>
             {sentence}
           </Text>
         )}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from "react-native";
 
+import { ThemeContext, useSystemTheme } from "../../hooks/useTheme";
 import { PALETTE } from "../../theme/colors";
 import { RADII, SPACING } from "../../theme/layout";
 import Card from "./Card";
@@ -14,16 +15,20 @@ interface DialogProps {
 }
 
 export default function Dialog({ title, onClose, children }: DialogProps): ReactElement {
+  const theme = useSystemTheme();
   return (
     <Modal transparent statusBarTranslucent animationType="fade" onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
-          <Card style={styles.card}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            {children}
-          </Card>
+          {/* A dialog can be opened from a surface that has colours of its own. */}
+          <ThemeContext value={theme}>
+            <Card style={styles.card}>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {children}
+            </Card>
+          </ThemeContext>
         </ScrollView>
       </KeyboardAvoidingView>
     </Modal>

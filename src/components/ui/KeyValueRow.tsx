@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { MISSING_VALUE } from "../../lib/format/quantities";
 import { SPACING } from "../../theme/layout";
 import Text from "./Text";
@@ -15,7 +16,7 @@ interface KeyValueRowProps {
 
 export default function KeyValueRow({ label, value }: KeyValueRowProps): ReactElement {
   const text = value || MISSING_VALUE;
-  const isInline = text.length <= MAX_INLINE_VALUE_LENGTH;
+  const isInline = !useIsTextLarge() && text.length <= MAX_INLINE_VALUE_LENGTH;
   return (
     <View
       accessible

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "../../hooks/useTheme";
-import { applyOpacity, type TextTone } from "../../theme/colors";
+import { applyOpacity, PALETTE, type TextTone } from "../../theme/colors";
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "../../theme/layout";
 import Text from "./Text";
 import Touchable from "./Touchable";
@@ -22,9 +22,11 @@ export default function Notice({
   action,
 }: NoticeProps): ReactElement {
   const color = useTheme()[tone];
+  // The light theme's caution text is brown, which makes a beige tint.
+  const tintColor = tone === "caution" ? PALETTE.amber : color;
   const tint = {
-    backgroundColor: applyOpacity(color, 0.07),
-    borderColor: applyOpacity(color, 0.25),
+    backgroundColor: applyOpacity(tintColor, 0.09),
+    borderColor: applyOpacity(tintColor, 0.3),
   };
   return (
     <View style={[styles.notice, tint]}>

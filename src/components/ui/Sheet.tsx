@@ -1,6 +1,7 @@
 import BottomSheet, {
   BottomSheetFooter,
   BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
   type BottomSheetFooterProps,
 } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "@react-navigation/native";
@@ -19,6 +20,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../../hooks/useTheme";
 import { RADII, SHADOWS, SPACING } from "../../theme/layout";
 import IconButton from "./IconButton";
+import SheetHandle from "./SheetHandle";
 
 // The library takes the footer as a component type. A context keeps that type constant, so that
 // the buttons are not remounted in the middle of a press.
@@ -70,8 +72,8 @@ export default function Sheet({
           styles.background,
           { backgroundColor: theme.background, borderColor: theme.border },
         ]}
-        handleStyle={styles.handle}
-        handleIndicatorStyle={[styles.handleIndicator, { backgroundColor: theme.mutedForeground }]}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
         footerComponent={actions ? ActionBar : undefined}
       >
         <View style={styles.header}>
@@ -84,6 +86,11 @@ export default function Sheet({
       </BottomSheet>
     </ActionsContext>
   );
+}
+
+/** The library's own background is an accessibility element that does nothing. */
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={style} />;
 }
 
 function ActionBar(footerProps: BottomSheetFooterProps): ReactElement {
@@ -102,14 +109,12 @@ function ActionBar(footerProps: BottomSheetFooterProps): ReactElement {
 
 const styles = StyleSheet.create({
   background: {
-    borderRadius: 0,
+    pointerEvents: "none",
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     borderWidth: StyleSheet.hairlineWidth,
     boxShadow: SHADOWS.floating,
   },
-  handle: { paddingTop: SPACING.sm, paddingBottom: 0 },
-  handleIndicator: { width: 36, opacity: 0.5 },
   header: {
     flexDirection: "row",
     alignItems: "center",

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useTheme } from "../../hooks/useTheme";
 import { RADII, SPACING } from "../../theme/layout";
 import IconTile from "./IconTile";
@@ -11,23 +12,30 @@ export interface Stat {
   icon: LucideIcon;
   label: string;
   value: string;
+  /** Takes a whole row. */
+  isWide?: boolean;
 }
 
 interface StatTilesProps {
   stats: readonly Stat[];
 }
 
-/** Two columns of tiles; an odd last tile takes the full width. */
+/** Two columns of tiles, or one with large text; an odd last tile takes the full width. */
 export default function StatTiles({ stats }: StatTilesProps): ReactElement {
   const theme = useTheme();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.grid}>
-      {stats.map(({ icon, label, value }) => (
+      {stats.map(({ icon, label, value, isWide }) => (
         <View
           key={label}
           accessible
           accessibilityLabel={`${label}: ${value}`}
-          style={[styles.tile, { backgroundColor: theme.muted, borderColor: theme.border }]}
+          style={[
+            styles.tile,
+            (isWide || isTextLarge) && styles.wideTile,
+            { backgroundColor: theme.muted, borderColor: theme.border },
+          ]}
         >
           <IconTile icon={icon} size={32} />
           <View style={styles.texts}>
@@ -56,5 +64,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.tile,
     borderWidth: 1,
   },
+  wideTile: { flexBasis: "100%" },
   texts: { flex: 1 },
 });

@@ -9,15 +9,19 @@ import OverlayCard from "./OverlayCard";
 import Text from "./Text";
 
 const TOAST_CONFIG: ToastConfig = {
-  notice: ({ text1 }) => (
-    <OverlayCard style={styles.toast}>
-      <Text variant="label">{text1}</Text>
-    </OverlayCard>
-  ),
+  notice: ({ text1 }) =>
+    text1 && (
+      <OverlayCard style={styles.toast}>
+        <Text variant="label">{text1}</Text>
+      </OverlayCard>
+    ),
 };
 
 export default function ToastHost(): ReactElement {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACING.md} />;
+  // The library keeps a toast of the default type mounted, and its own is an unlabelled button.
+  return (
+    <Toast type="notice" config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACING.md} />
+  );
 }
 
 const styles = StyleSheet.create({
