@@ -1,5 +1,5 @@
 import Navigation from "lucide-react-native/icons/navigation-2";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -30,30 +30,15 @@ export default function OverheadSky({ rows, observer }: OverheadSkyProps): React
 }
 
 function CompassPlot({ markers }: { markers: readonly SkyMarker[] }): ReactElement {
-  const theme = useTheme();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const rotationDeg = useCompassRotation();
   const freeHeight = height - insets.top - insets.bottom - SURROUNDING_HEIGHT;
   const size = Math.min(Math.max(freeHeight, MIN_PLOT_SIZE), MAX_PLOT_SIZE, width - 2 * SPACING.lg);
-  const facing = rotationDeg === undefined ? undefined : getCompassPoint(rotationDeg);
   return (
     <View style={styles.container}>
       <SkyPlot size={size} markers={markers} rotationDeg={rotationDeg} />
-      <View
-        accessible
-        accessibilityLabel={`Sky plot, ${facing ? `facing ${facing.name}` : "north up"}`}
-        style={styles.orientation}
-      >
-        <Navigation color={theme.accent} fill={theme.accent} size={12} />
-        <Text
-          variant="footnote"
-          tone="mutedForeground"
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        >
-          {facing ? `Facing ${facing.abbreviation}` : "North up"}
-        </Text>
-      </View>
+      <OrientationLabel rotationDeg={rotationDeg} />
       <Text
         variant="footnote"
         tone="mutedForeground"
@@ -65,6 +50,31 @@ function CompassPlot({ markers }: { markers: readonly SkyMarker[] }): ReactEleme
     </View>
   );
 }
+
+const OrientationLabel = memo(function OrientationLabel({
+  rotationDeg,
+}: {
+  rotationDeg: number | undefined;
+}): ReactElement {
+  const theme = useTheme();
+  const facing = rotationDeg === undefined ? undefined : getCompassPoint(rotationDeg);
+  return (
+    <View
+      accessible
+      accessibilityLabel={`Sky plot, ${facing ? `facing ${facing.name}` : "north up"}`}
+      style={styles.orientation}
+    >
+      <Navigation color={theme.accent} fill={theme.accent} size={12} />
+      <Text
+        variant="footnote"
+        tone="mutedForeground"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
+        {facing ? `Facing ${facing.abbreviation}` : "North up"}
+      </Text>
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   container: { alignItems: "center" },
