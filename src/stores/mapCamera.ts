@@ -142,7 +142,8 @@ export function createMapCamera(stores: Stores, initialEnvironment: CameraEnviro
     clearTimeout(publishTimer);
     unpublishedSince = undefined;
     const bounds = getVisibleBounds(pose, { ...environment, padding: moves.getState().padding });
-    stores.map.setState({ viewport: { center: pose.center, zoom: pose.zoom, bounds } });
+    const { center, zoom, bearingDeg } = pose;
+    stores.map.setState({ viewport: { center, zoom, bearingDeg, bounds } });
   }
 
   function handleCameraRest(): void {

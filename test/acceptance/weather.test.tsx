@@ -44,6 +44,14 @@ it("describes the weather to a screen reader", async () => {
   );
 });
 
+it("turns the wind arrow with the map", async () => {
+  await showWeather();
+
+  await moveCamera({ bearingDeg: 30 });
+
+  expect(screen.getByTestId("wind-arrow")).toHaveStyle({ transform: [{ rotate: "15deg" }] });
+});
+
 it("opens Open-Meteo's page from the credit", async () => {
   const services = await showWeather();
 

@@ -83,9 +83,12 @@ export async function longPressMap(coordinate) {
 
 /** Moves the camera as a user's gesture does, and waits for the viewport to be published. */
 export async function moveCamera(changes) {
-  const { center, zoom, pitchDeg } = { ...getMapCamera(), ...changes };
+  const { center, zoom, pitchDeg, bearingDeg = 0 } = { ...getMapCamera(), ...changes };
   await act(async () =>
-    emitCameraChange({ center: [center.lon, center.lat], zoom, pitch: pitchDeg }, true),
+    emitCameraChange(
+      { center: [center.lon, center.lat], zoom, pitch: pitchDeg, heading: bearingDeg },
+      true,
+    ),
   );
   await advanceTime(VIEWPORT_DEBOUNCE_MS);
 }

@@ -69,7 +69,10 @@ function DownwindArrow({ windDirDeg }: { windDirDeg: number }): ReactElement {
   const mapBearingDeg = useStore("map", (state) => state.viewport?.bearingDeg ?? 0);
   // Unrotated, the arrow points down: downwind of a wind from the top of the screen.
   return (
-    <View style={{ transform: [{ rotate: `${Math.round(windDirDeg - mapBearingDeg)}deg` }] }}>
+    <View
+      testID="wind-arrow"
+      style={{ transform: [{ rotate: `${Math.round(windDirDeg - mapBearingDeg)}deg` }] }}
+    >
       <ArrowDown color={OVERLAY_COLORS.accent} size={14} strokeWidth={2.75} />
     </View>
   );
