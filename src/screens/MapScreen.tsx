@@ -21,6 +21,7 @@ export default function MapScreen(): ReactElement {
   const hasSelection = useStore("selection", (state) => state.selection !== undefined);
   const [isLayersOpen, setIsLayersOpen] = useState(false);
   const [coordinateToSave, setCoordinateToSave] = useState<Coordinate>();
+  const isSheetOpen = hasSelection || isLayersOpen;
 
   useFocusEffect(
     useCallback(() => {
@@ -36,13 +37,10 @@ export default function MapScreen(): ReactElement {
     <View style={styles.screen}>
       {isVisible && <StatusBar style="light" />}
       <ErrorBoundary subject="The map">
-        <LiveMap onLongPress={setCoordinateToSave} />
+        <LiveMap isSheetOpen={isSheetOpen} onLongPress={setCoordinateToSave} />
       </ErrorBoundary>
       {isTokenMissing && <MissingTokenState />}
-      <MapOverlays
-        isSheetOpen={hasSelection || isLayersOpen}
-        onOpenLayers={() => setIsLayersOpen(true)}
-      />
+      <MapOverlays isSheetOpen={isSheetOpen} onOpenLayers={() => setIsLayersOpen(true)} />
       <SelectionSheet />
       {isLayersOpen && <LayersSheet onClose={() => setIsLayersOpen(false)} />}
       {coordinateToSave && (

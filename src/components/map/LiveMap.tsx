@@ -13,13 +13,13 @@ import { useMapShapes } from "./useMapShapes";
 const CLUSTER_ZOOM_STEP = 2;
 
 interface LiveMapProps {
-  /** The height of an open sheet other than the selection's; the attribution stays above it. */
-  coveredHeight?: number;
+  /** Moves the logo and attribution above the sheet. */
+  isSheetOpen: boolean;
   onLongPress: (coordinate: Coordinate) => void;
 }
 
 /** Connects the map surface to the stores. It does not render when the data or the camera move. */
-export default function LiveMap({ coveredHeight = 0, onLongPress }: LiveMapProps): ReactElement {
+export default function LiveMap({ isSheetOpen, onLongPress }: LiveMapProps): ReactElement {
   const { services, stores } = useRuntime();
   const { MapSurface, haptics } = services;
   const shapes = useMapShapes();
@@ -28,7 +28,6 @@ export default function LiveMap({ coveredHeight = 0, onLongPress }: LiveMapProps
   const mapStyle = useSetting("mapStyle");
   const isTerrainPreviewOn = useStore("map", (state) => state.isTerrainPreviewOn);
   const isOnline = useStore("device", (state) => state.isOnline);
-  const hasSelection = useStore("selection", (state) => state.selection !== undefined);
 
   const handleStatusChange = useCallback(
     (status: MapStatus) => stores.map.setState({ status }),
@@ -61,7 +60,7 @@ export default function LiveMap({ coveredHeight = 0, onLongPress }: LiveMapProps
       mapStyle={isTerrainPreviewOn ? "terrain3d" : mapStyle}
       shapes={shapes}
       cameraMoves={camera.moves}
-      ornamentInset={hasSelection ? sheetHeight : coveredHeight}
+      ornamentInset={isSheetOpen ? sheetHeight : 0}
       isOnline={isOnline}
       onStatusChange={handleStatusChange}
       onCameraChange={camera.handleCameraChange}

@@ -2,8 +2,8 @@ import CloudSun from "lucide-react-native/icons/cloud-sun";
 import Plane from "lucide-react-native/icons/plane";
 import Shield from "lucide-react-native/icons/shield";
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
 
+import { useSheetHeight } from "../../../hooks/useSheetHeight";
 import { useSetting, useStore } from "../../../hooks/useStore";
 import FeedLayerGroups from "../../incidents/FeedLayerGroups";
 import SpacecraftLayerRows from "../../spacecraft/SpacecraftLayerRows";
@@ -14,19 +14,16 @@ import Text from "../../ui/Text";
 import MapLegend from "./MapLegend";
 import MapStylePicker from "./MapStylePicker";
 
-const OPEN_HEIGHT_FRACTION = 0.56;
-
 interface LayersSheetProps {
   onClose: () => void;
 }
 
 export default function LayersSheet({ onClose }: LayersSheetProps): ReactElement {
-  const { height } = useWindowDimensions();
   const layers = useSetting("layers");
   const setLayer = useStore("settings", (state) => state.setLayer);
   return (
     <Sheet
-      openHeight={Math.round(height * OPEN_HEIGHT_FRACTION)}
+      openHeight={useSheetHeight()}
       header={
         <Text role="heading" variant="heading">
           Layers
