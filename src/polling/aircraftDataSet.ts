@@ -45,6 +45,8 @@ export function createAircraftDataSet(
     },
     passesLayers,
     listVisible() {
+      const { layers } = stores.settings.getState().settings;
+      if (layers.aircraft && !layers.militaryOnly) return Array.from(aircraftByHex.values());
       const selectedHex = getSelectedHex(stores);
       const visibleAircraft: Aircraft[] = [];
       aircraftByHex.forEach((aircraft, hex) => {

@@ -15,7 +15,7 @@ export function normalizeBearing(bearingDeg: number): number {
 }
 
 export function isValidCoordinate({ lat, lon }: Coordinate): boolean {
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+  return lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
 }
 
 /** Returns the haversine distance. */
