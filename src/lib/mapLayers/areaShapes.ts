@@ -13,6 +13,8 @@ const MIN_AREA_SIZE = 8;
 /** Vertices that are closer than this, in points, are merged. */
 const VERTEX_SPACING = 1.5;
 const MIN_RING_LENGTH = 4;
+/** An area this wide, in degrees, is a whole district or state. */
+const MIN_DISTRICT_EXTENT_DEG = 1.5;
 
 // A pan at one zoom reuses each outline. Entries are released with their incidents.
 const outlineCache = new WeakMap<MultiPolygon, { spacingDeg: number; outline: MultiPolygon }>();
@@ -65,10 +67,11 @@ export function buildAreaShape(incidents: readonly Incident[], region: DrawRegio
   return createShape(
     sortMostSevereFirst(visibleIncidents)
       .reverse()
-      .flatMap(({ id, geometry, category, severity }) => {
+      .flatMap(({ id, geometry, bounds, category, severity }) => {
         const outline = geometry && getOutline(geometry, VERTEX_SPACING * degreesPerPoint);
         if (!outline?.coordinates.length) return [];
-        return createFeature(outline, { incidentId: id, category, severity });
+        const isDistrict = bounds !== undefined && getExtentDeg(bounds) >= MIN_DISTRICT_EXTENT_DEG;
+        return createFeature(outline, { incidentId: id, category, severity, isDistrict });
       }),
   );
 }

@@ -20,6 +20,16 @@ it("draws an area that surrounds the whole view", () => {
   expect(buildAreaShape([incident], SYDNEY_REGION).features).toHaveLength(1);
 });
 
+it("marks a statewide area as a district, and a local area as none", () => {
+  const incidents = [createBoxRing(141, -37, 153, -28), SYDNEY_RING].map((ring, index) =>
+    createAreaIncident(ring, { severity: ["advice", "watch"][index] }),
+  );
+
+  const shape = buildAreaShape(incidents, SYDNEY_REGION);
+
+  expect(listProperty(shape, "isDistrict")).toEqual([true, false]);
+});
+
 it("omits an area outside the region", () => {
   const incident = createAreaIncident(createBoxRing(144, -38, 145, -37));
 

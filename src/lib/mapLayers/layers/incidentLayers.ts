@@ -19,6 +19,8 @@ const DISC_RADIUS: Expression = ["interpolate", ["linear"], RANK, 0, 10.5, EMERG
 const CATEGORY_COLOR = matchColor("category", CATEGORY_COLORS);
 const IS_EMERGENCY_AREA: Expression = ["==", ["get", "severity"], "emergency"];
 const AREA_COLOR = ["case", IS_EMERGENCY_AREA, SEVERITY_COLORS.emergency.fill, CATEGORY_COLOR];
+// Warnings for whole districts overlap, and their full fills would bury the local areas.
+const AREA_OPACITY = ["case", IS_EMERGENCY_AREA, 0.15, ["get", "isDistrict"], 0.03, 0.15];
 const BADGE_OFFSET = interpolateByZoom(2, ["literal", [9, -9]], 6, ["literal", [13, -13]]);
 
 /** Markers shrink on the globe, where they would otherwise cover whole countries. */
@@ -59,7 +61,11 @@ function createDiscLayers(idPrefix: string): MapLayer[] {
 }
 
 export const AREA_LAYERS: MapLayer[] = [
-  { id: "area-fill", type: "fill", paint: { "fill-color": AREA_COLOR, "fill-opacity": 0.15 } },
+  {
+    id: "area-fill",
+    type: "fill",
+    paint: { "fill-color": AREA_COLOR, "fill-opacity": AREA_OPACITY },
+  },
   {
     id: "area-edge",
     type: "line",
