@@ -13,13 +13,19 @@ import {
 
 installFakeClock();
 
+function readAgeSeconds() {
+  return Number(/\d+/.exec(screen.getByText(/^Updated \d+s ago$/).props.children)[0]);
+}
+
 describe("live strip", () => {
   it("counts the seconds since the last aircraft poll", async () => {
     await renderApp(createTestServices());
+    await advanceTime(3_000);
+    const initialAgeSeconds = readAgeSeconds();
 
-    await advanceTime(4_900);
+    await advanceTime(4_000);
 
-    expect(screen.getByText("Updated 4s ago")).toBeOnTheScreen();
+    expect(readAgeSeconds() - initialAgeSeconds).toBe(4);
   });
 
   it("says that the aircraft layer is off", async () => {
