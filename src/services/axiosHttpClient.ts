@@ -1,4 +1,4 @@
-import axios, { AxiosError, isAxiosError } from "axios";
+import axios, { AxiosError, isAxiosError, type AxiosProgressEvent } from "axios";
 
 import { FeedError } from "../feeds/FeedError";
 import type { HttpClient, HttpRequest } from "./HttpClient";
@@ -20,6 +20,12 @@ function convertError(error: unknown, { url, timeoutMs }: HttpRequest): FeedErro
   return new FeedError("network", `GET ${url} failed: ${String(error)}`);
 }
 
+/** Android repeats its first `loaded` value for a text body, so this measures the text so far. */
+function getReceivedByteCount({ event, loaded }: AxiosProgressEvent): number {
+  const { target } = event as { target?: XMLHttpRequest };
+  return target?.responseText.length ?? loaded;
+}
+
 export function createAxiosHttpClient(userAgent: string): HttpClient {
   return {
     async getText(request) {
@@ -28,18 +34,27 @@ export function createAxiosHttpClient(userAgent: string): HttpClient {
       // Unlike the axios `timeout` option, this timer also ends a body that arrives too slowly.
       const timer = setTimeout(() => controller.abort(), timeoutMs);
       let isOversized = false;
+
+      function handleProgress(progressEvent: AxiosProgressEvent): void {
+        const receivedByteCount = getReceivedByteCount(progressEvent);
+        onProgress?.(receivedByteCount);
+        isOversized = receivedByteCount > MAX_BODY_BYTE_COUNT;
+        if (isOversized) controller.abort();
+      }
+
       let body: string;
       try {
         const response = await axios.get<string>(url, {
-          headers: { "User-Agent": userAgent, ...headers },
+          // Given only Last-Modified, the native cache would reuse a body for a tenth of its age.
+          headers: { "User-Agent": userAgent, "Cache-Control": "no-cache", ...headers },
+          // React Native stores and sends cookies by default.
+          withCredentials: false,
           responseType: "text",
           validateStatus: (status) => status === 200,
           signal: controller.signal,
-          onDownloadProgress: ({ loaded }) => {
-            onProgress?.(loaded);
-            isOversized = loaded > MAX_BODY_BYTE_COUNT;
-            if (isOversized) controller.abort();
-          },
+          // A listener makes React Native decode chunk by chunk. Android then drops each chunk that
+          // holds an invalid byte, and neither platform handles a byte order mark.
+          onDownloadProgress: onProgress && handleProgress,
         });
         body = response.data;
       } catch (error) {
@@ -47,7 +62,6 @@ export function createAxiosHttpClient(userAgent: string): HttpClient {
       } finally {
         clearTimeout(timer);
       }
-      // Progress events are throttled, so a fast download can finish before one reports its size.
       if (body.length > MAX_BODY_BYTE_COUNT) throw createOversizedError(url);
       return body;
     },
