@@ -13,7 +13,7 @@ jest.mock("expo-network", () => ({
   getNetworkStateAsync: jest.fn(),
 }));
 jest.mock("expo-location", () => ({
-  Accuracy: { Balanced: 3 },
+  Accuracy: { High: 4 },
   getForegroundPermissionsAsync: jest.fn(),
   getBackgroundPermissionsAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
@@ -71,6 +71,17 @@ describe("location", () => {
     deviceLocationService.watchHeading(onHeading);
 
     expect(onHeading).toHaveBeenCalledWith(120);
+  });
+
+  it("wraps the negative true heading that Android reports just west of north", () => {
+    const onHeading = jest.fn();
+    Location.watchHeadingAsync.mockImplementation(async (report) =>
+      report({ trueHeading: -8, magHeading: 5 }),
+    );
+
+    deviceLocationService.watchHeading(onHeading);
+
+    expect(onHeading).toHaveBeenCalledWith(352);
   });
 });
 

@@ -7,11 +7,15 @@ import type { LocationService } from "../LocationService";
 import type { Unsubscribe } from "../Unsubscribe";
 
 const WATCH_OPTIONS: Location.LocationOptions = {
-  accuracy: Location.Accuracy.Balanced,
+  // Below High, Android locates by Wi-Fi and mobile towers, and finds nothing out of their range.
+  accuracy: Location.Accuracy.High,
   distanceInterval: 50,
   // Android's dialog sends the app to the background, so each return would open it again.
   mayShowUserSettingsDialog: false,
 };
+
+// Reported as `trueHeading` until the system knows the magnetic declination.
+const UNKNOWN_HEADING = -1;
 
 function convertPermission({
   granted,
@@ -28,6 +32,11 @@ function convertPosition({ coords, timestamp }: Location.LocationObject): UserPo
     altitudeM: coords.altitude ?? undefined,
     measuredAt: timestamp,
   };
+}
+
+function convertHeading({ trueHeading, magHeading }: Location.LocationHeadingObject): number {
+  // Android adds a westerly declination without wrapping, so a valid heading can be negative.
+  return trueHeading === UNKNOWN_HEADING ? magHeading : (trueHeading + 360) % 360;
 }
 
 /** Returns a function that removes the subscription, even before it has been created. */
@@ -75,10 +84,5 @@ export const deviceLocationService: LocationService = {
     ),
 
   watchHeading: (onHeading) =>
-    createUnsubscribe(
-      // `trueHeading` is negative until the system knows the magnetic declination.
-      Location.watchHeadingAsync(({ trueHeading, magHeading }) =>
-        onHeading(trueHeading >= 0 ? trueHeading : magHeading),
-      ),
-    ),
+    createUnsubscribe(Location.watchHeadingAsync((heading) => onHeading(convertHeading(heading)))),
 };

@@ -17,6 +17,9 @@ import { deviceNetworkMonitor } from "./deviceNetworkMonitor";
 import { createMapboxSurface } from "./MapboxSurface";
 import { createNotifeeNotifier } from "./NotifeeNotifier";
 
+// On iOS the app's own audio session would stop other audio; the system's session lowers it.
+const SPEECH_OPTIONS: Speech.SpeechOptions = { language: "en", useApplicationAudioSession: false };
+
 export function createHeadlessServices(): HeadlessServices {
   const { version, userAgent } = getBuildConfig();
   const storages = { storage: AsyncStorage, fileStorage: deviceFileStorage };
@@ -34,7 +37,7 @@ export function createDeviceServices(): AppServices {
   return {
     ...createHeadlessServices(),
     network: deviceNetworkMonitor,
-    speech: { speak: (text) => Speech.speak(text, { language: "en" }) },
+    speech: { speak: (text) => Speech.speak(text, SPEECH_OPTIONS) },
     haptics: deviceHaptics,
     links: deviceLinkOpener,
     routing: createMapsAppRoutingService(deviceLinkOpener, platform),
