@@ -33,6 +33,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.FOREGROUND_SERVICE",
       "android.permission.SCHEDULE_EXACT_ALARM",
       "android.permission.SYSTEM_ALERT_WINDOW",
     ],
@@ -66,6 +67,7 @@ const config: ExpoConfig = {
         android: { extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"] },
       },
     ],
+    "./plugins/withBackgroundLaunch.js",
     "./plugins/withNotificationIcon.js",
   ],
   extra: {

@@ -55,6 +55,8 @@ function checkIosProject(projectDirectory: string): void {
   assert.match(plist, /<string>processing<\/string>/);
   assert.match(plist, /com\.expo\.modules\.backgroundtask\.processing/);
   assert.doesNotMatch(plist, /<string>location<\/string>/);
+  const appDelegatePath = path.join(projectDirectory, "ios/Skyvane/AppDelegate.swift");
+  assert.match(readFileSync(appDelegatePath, "utf8"), /initializeReactHost/);
 }
 
 const projectDirectory = mkdtempSync(path.join(tmpdir(), "skyvane-prebuild-"));
