@@ -35,6 +35,7 @@ export async function renderApp(
   services,
   { mapboxToken = "pk.test", isStyleReachable = true } = {},
 ) {
+  AppState.currentState = "active";
   AppState.addEventListener.mockClear();
   resetNativeMap({ isStyleReachable });
   render(<App services={{ MapSurface: createMapboxSurface(mapboxToken), ...services }} />);
@@ -49,6 +50,7 @@ export async function relaunchApp(services) {
 }
 
 export async function setAppState(state) {
+  AppState.currentState = state;
   await act(async () => {
     for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
       if (eventName === "change") listener(state);
