@@ -1,4 +1,4 @@
-import { AlarmType } from "@notifee/react-native";
+import { AlarmType, AndroidNotificationSetting } from "@notifee/react-native";
 import validateChannel from "@notifee/react-native/dist/validators/validateAndroidChannel";
 import validateNotification from "@notifee/react-native/dist/validators/validateNotification";
 import validateTrigger from "@notifee/react-native/dist/validators/validateTrigger";
@@ -76,7 +76,13 @@ describe("showing", () => {
     );
   });
 
-  it("schedules a reminder with an inexact alarm", async () => {
+  it.each([
+    ["ENABLED", "SET_EXACT_AND_ALLOW_WHILE_IDLE"],
+    ["DISABLED", "SET_AND_ALLOW_WHILE_IDLE"],
+  ])("with exact alarms %s, schedules a reminder as %s", async (setting, alarmType) => {
+    notifee.getNotificationSettings.mockResolvedValue({
+      android: { alarm: AndroidNotificationSetting[setting] },
+    });
     const triggerAt = Date.now() + 60_000;
 
     await notifier.scheduleReminder({
@@ -89,7 +95,7 @@ describe("showing", () => {
 
     expect(validateTrigger(notifee.createTriggerNotification.mock.lastCall[1])).toMatchObject({
       timestamp: triggerAt,
-      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      alarmManager: { type: AlarmType[alarmType] },
     });
   });
 });
