@@ -7,7 +7,7 @@ jest.mock("react-native/Libraries/Network/RCTNetworking", () => ({
   __esModule: true,
   default: {
     addListener: (name, listener) =>
-      require("react-native").DeviceEventEmitter.addListener(name, listener),
+      jest.requireActual("react-native").DeviceEventEmitter.addListener(name, listener),
     sendRequest: jest.fn(),
     abortRequest: jest.fn(),
   },
@@ -15,7 +15,7 @@ jest.mock("react-native/Libraries/Network/RCTNetworking", () => ({
 
 // axios chooses its adapter when it is imported.
 global.XMLHttpRequest = XMLHttpRequest;
-const { createAxiosHttpClient } = require("../../src/services/axiosHttpClient");
+const { createAxiosHttpClient } = jest.requireActual("../../src/services/axiosHttpClient");
 
 const REQUEST_ID = 1;
 const TIMEOUT_MS = 20_000;
