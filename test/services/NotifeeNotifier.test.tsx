@@ -1,4 +1,4 @@
-import { AlarmType, AndroidNotificationSetting } from "@notifee/react-native";
+import { AlarmType } from "@notifee/react-native";
 import validateChannel from "@notifee/react-native/dist/validators/validateAndroidChannel";
 import validateNotification from "@notifee/react-native/dist/validators/validateNotification";
 import validateTrigger from "@notifee/react-native/dist/validators/validateTrigger";
@@ -76,13 +76,7 @@ describe("showing", () => {
     );
   });
 
-  it.each([
-    ["ENABLED", "SET_EXACT_AND_ALLOW_WHILE_IDLE"],
-    ["DISABLED", "SET_AND_ALLOW_WHILE_IDLE"],
-  ])("with exact alarms %s, schedules a reminder as %s", async (setting, alarmType) => {
-    notifee.getNotificationSettings.mockResolvedValue({
-      android: { alarm: AndroidNotificationSetting[setting] },
-    });
+  it("schedules a reminder with an inexact alarm", async () => {
     const triggerAt = Date.now() + 60_000;
 
     await notifier.scheduleReminder({
@@ -95,7 +89,7 @@ describe("showing", () => {
 
     expect(validateTrigger(notifee.createTriggerNotification.mock.lastCall[1])).toMatchObject({
       timestamp: triggerAt,
-      alarmManager: { type: AlarmType[alarmType] },
+      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
     });
   });
 });

@@ -1,7 +1,6 @@
 import notifee, {
   AlarmType,
   AndroidImportance,
-  AndroidNotificationSetting,
   AndroidStyle,
   AuthorizationStatus,
   EventType,
@@ -153,14 +152,6 @@ async function displayNotification(content: NotificationContent): Promise<void> 
   await notifee.displayNotification(createNotification(content));
 }
 
-/** Android can delay an inexact alarm by an hour, and Notifee drops an exact one that is not allowed. */
-async function getAlarmType(): Promise<AlarmType> {
-  const { android } = await notifee.getNotificationSettings();
-  return android.alarm === AndroidNotificationSetting.ENABLED
-    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
-    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
-}
-
 /** Call at start-up, outside any component: a tap can arrive before the first render. */
 export function createNotifeeNotifier(): Notifier {
   stopForegroundEvents ??= notifee.onForegroundEvent(handleEvent);
@@ -212,7 +203,8 @@ export function createNotifeeNotifier(): Notifier {
         {
           type: TriggerType.TIMESTAMP,
           timestamp: triggerAt,
-          alarmManager: { type: await getAlarmType() },
+          // An inexact alarm fires during Doze and needs no exact-alarm permission.
+          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
         },
       );
     },
