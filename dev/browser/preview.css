@@ -24,3 +24,8 @@ div:has(> input[role="switch"]) > div:nth-child(2) {
 input:focus {
   outline: none;
 }
+/* As in Yoga, a text shrinks only when its style says so, and is at most as wide as its parent. */
+:where(div[dir], h1[dir]) {
+  flex-shrink: 0;
+  max-width: 100%;
+}

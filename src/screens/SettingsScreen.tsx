@@ -53,6 +53,7 @@ export default function SettingsScreen(): ReactElement {
             icon={LocateFixed}
             title="Location"
             subtitle={isLocationOn ? "On" : "Off. Turn it on to see what is near you."}
+            subtitleTone={isLocationOn ? "success" : "caution"}
             onPress={locationAction.onPress}
           />
         </RowGroup>
@@ -70,7 +71,7 @@ export default function SettingsScreen(): ReactElement {
           <SwitchRow
             icon={Volume2}
             title="Spoken announcements"
-            subtitle="Say it aloud when an aircraft sends an emergency code"
+            subtitle="Read aircraft emergency codes aloud"
             isOn={spokenAnnouncementsOn}
             onChange={(isOn) => updateSettings({ spokenAnnouncementsOn: isOn })}
           />

@@ -30,7 +30,7 @@ export const LIGHT_COLORS: ThemeColors = {
   mutedForeground: "#666666",
   accent: "#7C3AED",
   success: "#166534",
-  caution: "#92400E",
+  caution: "#A84B08",
   danger: "#B91C1C",
 };
 

@@ -20,5 +20,5 @@ export const SHADOWS = {
   accent: "0 4px 12px rgba(124, 58, 237, 0.45)",
 } as const;
 
-/** The text scale limit of controls that cannot scroll: map overlays, action bars and tabs. */
+/** The text scale limit of what cannot scroll or wrap: map overlays, headers, buttons and chips. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;

@@ -114,6 +114,12 @@ describe("content", () => {
     }
   });
 
+  it("omits the tile of a start time that the agency does not publish", async () => {
+    await openSheet();
+
+    expect(screen.queryByLabelText(/^Started: /)).toBeNull();
+  });
+
   it("shows a dash for a start time that the agency does not publish", async () => {
     await openSheet();
 

@@ -232,7 +232,7 @@ describe("states", () => {
     await renderOverhead(services);
     await advanceTime(3_000);
 
-    expect(screen.getByText("Can't load aircraft")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't load aircraft")).toBeOnTheScreen();
     expect(screen.queryByText(/in the air/)).toBeNull();
   });
 

@@ -144,7 +144,7 @@ describe("states", () => {
 
     await act(async () => services.network.setOnline(false));
 
-    expect(screen.getByText("Offline. Using orbits saved just now.")).toBeOnTheScreen();
+    expect(screen.getByText("You're offline. Using orbits saved just now.")).toBeOnTheScreen();
     expect(screen.getByText("Next visible pass")).toBeOnTheScreen();
   });
 

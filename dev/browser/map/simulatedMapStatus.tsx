@@ -19,6 +19,7 @@ function UnreachableSurface({ onStatusChange, ...surfaceProps }: MapSurfaceProps
     const map = window.skyvaneMap;
     const baseLayerIds = map?.getLayersOrder().filter((id) => id.startsWith("base-")) ?? [];
     for (const id of baseLayerIds) map?.setLayoutProperty(id, "visibility", "none");
+    map?.getCanvas().style.setProperty("background", MAP_COLORS.plainGround);
     onStatusChange("unreachable");
   }, [onStatusChange]);
   return <MapLibreSurface {...surfaceProps} onStatusChange={handleLoad} />;

@@ -8,6 +8,7 @@ import { SIMULATED_USER } from "../../scenarios";
 import { advanceClock } from "./clock";
 
 const SHEET_ANIMATION_MS = 700;
+const TOAST_DURATION_MS = 4_500;
 const SHEET_HANDLE_OFFSET = 6;
 
 type PreviewWindow = Window & { skyvaneServices: SimulatedDevice & { notifier: ToastNotifier } };
@@ -49,7 +50,9 @@ export function scrollToText(text: string | RegExp): Action {
       });
 }
 
-export const longPressMap: Action = (page) => page.mouse.click(120, 400, { button: "right" });
+export const waitForToastEnd: Action = (page) => page.waitForTimeout(TOAST_DURATION_MS);
+
+export const longPressMap: Action = (page) => page.mouse.click(60, 480, { button: "right" });
 
 export const expandSheet: Action = async (page) => {
   await page.waitForTimeout(SHEET_ANIMATION_MS);

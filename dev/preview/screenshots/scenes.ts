@@ -15,6 +15,7 @@ import {
   skipTime,
   skipToPass,
   waitForText,
+  waitForToastEnd,
   zoomMap,
 } from "./actions";
 import type { Scene } from "./capture";
@@ -48,7 +49,7 @@ export const SCENES: readonly Scene[] = [
   {
     shots: {
       "map": [drawMap],
-      "layers": [pressControl(/^Dismiss/), openLayers],
+      "layers": [pressControl(/^Dismiss/), openLayers, drawMap],
       "layers-full": [expandSheet],
       "layers-feeds": [scrollToText(/^Incidents · Australia/)],
       "layers-legend": [scrollToText("Legend")],
@@ -67,9 +68,9 @@ export const SCENES: readonly Scene[] = [
       "aircraft-sheet": [skipTime(10 * SECOND_MS), openTab("Map"), skipTime(10 * SECOND_MS), ...openAircraft],
       "aircraft-sheet-full": [skipTime(10 * SECOND_MS), expandSheet],
       "aircraft-sheet-fields": [scrollToText("Flight")],
-      "map-delayed": [closeSheet, setResponse("adsb", 503), skipTime(35 * SECOND_MS), waitForText("Data delayed")],
+      "map-delayed": [closeSheet, setResponse("adsb", 503), skipTime(35 * SECOND_MS), waitForText("Data delayed"), drawMap],
       "overhead-delayed": [openTab("Overhead")],
-      "aircraft-sheet-signal-lost": [openTab("Map"), ...openAircraft, setResponse("adsb", EMPTY_AIRCRAFT_BODY), skipTime(2 * MINUTE_MS), waitForText("Signal lost")],
+      "aircraft-sheet-signal-lost": [openTab("Map"), ...openAircraft, setResponse("adsb", EMPTY_AIRCRAFT_BODY), skipTime(2 * MINUTE_MS), waitForText("Signal lost"), drawMap],
     },
   },
   {
@@ -80,10 +81,10 @@ export const SCENES: readonly Scene[] = [
       "incident-sheet": [pressControl("Near me"), ...openIncident],
       "incident-directions": [pressControl("Directions")],
       "incident-3d-view": [pressControl("Cancel"), pressControl("3D view"), drawMap],
-      "incident-sheet-full": [pressControl("3D view"), expandSheet],
+      "incident-sheet-full": [pressControl("3D view"), drawMap, expandSheet],
       "incident-sheet-source": [scrollToText("Source")],
-      "incident-sheet-inside": [closeSheet, moveUser(INSIDE_FIRE_AREA), pressControl(/^Emergency Warning · /), drawMap],
-      "incident-sheet-no-longer-listed": [setResponse(NSW_RFS_URL, createNswRfsBody([])), skipTime(6 * MINUTE_MS), waitForText("No longer listed")],
+      "incident-sheet-inside": [closeSheet, moveUser(INSIDE_FIRE_AREA), waitForToastEnd, pressControl(/^Emergency Warning · /), waitForToastEnd, drawMap],
+      "incident-sheet-no-longer-listed": [setResponse(NSW_RFS_URL, createNswRfsBody([])), skipTime(6 * MINUTE_MS), waitForText("No longer listed"), drawMap],
       "map-wider-than-coverage": [closeSheet, zoomMap(4.5), drawMap],
     },
   },
@@ -100,17 +101,18 @@ export const SCENES: readonly Scene[] = [
       "spacecraft-sheet-pass-in-progress": [pressControl("On globe"), drawMap],
       "spacecraft-sheet-no-pass": [moveUser(SVALBARD), drawMap],
       "space-no-pass": [openTab("Space")],
-      "space-outdated": [setOnline(false), skipTime(8 * DAY_MS), waitForText(/7 days old/), scrollToText(/^Offline\. /)],
+      "space-outdated": [setOnline(false), skipTime(8 * DAY_MS), waitForText(/7 days old/), scrollToText(/^You're offline\. Using/)],
     },
   },
   {
     shots: {
       "search": [drawMap, openSearch],
-      "search-results": [fillField(/^Search aircraft/, "ra")],
+      "search-results": [fillField(/^Search aircraft/, "s")],
       "search-no-match": [fillField(/^Search aircraft/, "zz999")],
       "save-location": [goBack, longPressMap],
       "save-location-error": [pressControl("Save")],
-      "settings": [fillField("Name", "Home"), pressControl("Save"), skipTime(5 * SECOND_MS), openTab("Settings")],
+      "save-location-done": [fillField("Name", "Home"), pressControl("Save")],
+      "settings": [waitForToastEnd, openTab("Settings")],
       "alerts": openAlerts.slice(1),
       "alerts-checks": [scrollToText("Send a test alert")],
       "alerts-edit-location": [pressControl(/^Home, /)],
@@ -122,14 +124,14 @@ export const SCENES: readonly Scene[] = [
   {
     scenarioId: "emergency",
     shots: {
-      "map-emergency-squawk": [drawMap, skipTime(20 * SECOND_MS), waitForText(/7700/)],
+      "map-emergency-squawk": [drawMap, skipTime(20 * SECOND_MS), waitForText(/7700/), drawMap],
       "aircraft-sheet-emergency": [pressControl(/7700/), drawMap],
     },
   },
   {
     scenarioId: "offline",
     shots: {
-      "map-offline": [drawMap, waitForText("Offline")],
+      "map-offline": [drawMap, waitForText("Offline"), drawMap],
       "aircraft-sheet-offline": openAircraft,
       "overhead-offline": [openTab("Overhead")],
       "incidents-offline": [openTab("Incidents")],
@@ -153,7 +155,7 @@ export const SCENES: readonly Scene[] = [
     scenarioId: "feeds-failing",
     shots: {
       "map-error": [drawMap],
-      "layers-error": [openLayers, expandSheet, scrollToText("Spacecraft")],
+      "layers-error": [openLayers, expandSheet, scrollToText(/^Incidents · Worldwide/)],
       "overhead-error": [closeSheet, openTab("Overhead")],
       "incidents-error": [openTab("Incidents")],
       "space-error": [openTab("Space")],

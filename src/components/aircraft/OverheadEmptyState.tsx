@@ -64,7 +64,7 @@ export default function OverheadEmptyState(): ReactElement {
         isCompact
         icon={CloudAlert}
         tone="caution"
-        title="Can't load aircraft"
+        title="Couldn't load aircraft"
         message="The receiver network isn't answering."
         action={{ label: "Try again", onPress: () => aircraft.retry() }}
       />

@@ -1,16 +1,18 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { useSetting, useStore } from "../../hooks/useStore";
 import { formatRadius, OVERHEAD_RADII_KM } from "../../lib/sky/radius";
+import { SPACING } from "../../theme/layout";
 import Chip from "../ui/Chip";
+import ChipRow from "../ui/ChipRow";
 
 export default function RadiusChips(): ReactElement {
   const units = useSetting("units");
   const selectedRadiusKm = useSetting("overheadRadiusKm");
   const updateSettings = useStore("settings", (state) => state.updateSettings);
   return (
-    <View role="radiogroup" accessibilityLabel="Radius" style={styles.chips}>
+    <ChipRow accessibilityLabel="Radius" style={styles.row}>
       {OVERHEAD_RADII_KM.map((radiusKm) => (
         <Chip
           key={radiusKm}
@@ -20,11 +22,11 @@ export default function RadiusChips(): ReactElement {
           style={styles.chip}
         />
       ))}
-    </View>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+  row: { marginHorizontal: -SPACING.lg },
   chip: { flexGrow: 1 },
 });

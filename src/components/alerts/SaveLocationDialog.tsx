@@ -66,7 +66,7 @@ export default function SaveLocationDialog({
       onClose={onClose}
     >
       <Text tone="mutedForeground">
-        {`${formatCoordinate(point)}\nGet alerts for incidents within ${radiusText} of here, wherever you are.`}
+        {`Get alerts for incidents within ${radiusText} of ${formatCoordinate(point)}, wherever you are.`}
       </Text>
       {!alertsOn && (
         <Notice icon={BellOff} tone="caution" text="Alerts are off. Turn them on in Settings." />

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import type { IncidentCategory } from "../../models/incident";
 import { SPACING } from "../../theme/layout";
 import Chip from "../ui/Chip";
+import ChipRow from "../ui/ChipRow";
 import { CATEGORY_ICONS, CATEGORY_LABELS } from "./categoryIcons";
 
 interface CategoryChipsProps {
@@ -19,13 +20,7 @@ export default function CategoryChips({
   onChange,
 }: CategoryChipsProps): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow accessibilityLabel="Category" style={styles.row}>
       <Chip
         label="All"
         isSelected={!value}
@@ -41,12 +36,11 @@ export default function CategoryChips({
           onPress={() => onChange(category)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -SPACING.lg, marginVertical: -SPACING.xs },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  row: { marginHorizontal: -SPACING.lg, marginVertical: -SPACING.xs },
   all: { minWidth: 52 },
 });

@@ -71,7 +71,11 @@ export default function CoverageStatus({ content, areaText }: CoverageStatusProp
   const [mainMessage = getNoIncidentsMessage(areaText), ...otherMessages] = messages;
   return (
     <>
-      <EmptyState {...mainMessage} action={actions[mainMessage.action]} />
+      <EmptyState
+        {...mainMessage}
+        isCompact={content.furtherIncidents.length > 0}
+        action={actions[mainMessage.action]}
+      />
       {otherMessages.map(renderNotice)}
     </>
   );

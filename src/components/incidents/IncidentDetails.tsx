@@ -18,8 +18,8 @@ import Notice from "../ui/Notice";
 import RowGroup from "../ui/RowGroup";
 import Section from "../ui/Section";
 import StatTiles, { type Stat } from "../ui/StatTiles";
-import Text from "../ui/Text";
 import { CATEGORY_LABELS } from "./categoryIcons";
+import Paragraph from "./Paragraph";
 import ReportCredit from "./ReportCredit";
 
 // Two lines of a half-width tile.
@@ -30,7 +30,7 @@ interface IncidentDetailsProps {
 }
 
 /** Returns a tile for each value that the agency publishes. */
-function listStats({ status, startedAt, updatedAt }: Incident, nowMs: Timestamp): Stat[] {
+function listStats({ severity, status, startedAt, updatedAt }: Incident, nowMs: Timestamp): Stat[] {
   const times: Stat[] = [];
   if (startedAt !== undefined) {
     const label = startedAt > nowMs + MINUTE_MS ? "Starts" : "Started";
@@ -41,7 +41,8 @@ function listStats({ status, startedAt, updatedAt }: Incident, nowMs: Timestamp)
   }
   if (!status) return times;
   const isWide = times.length !== 1 || status.length > MAX_NARROW_STATUS_LENGTH;
-  return [{ icon: Siren, label: "Status", value: status, isWide }, ...times];
+  const tone = severity === "emergency" ? "danger" : undefined;
+  return [{ icon: Siren, label: "Status", value: status, tone, isWide }, ...times];
 }
 
 /** Everything that the agency publishes about `incident`, with its credit. */
@@ -67,9 +68,7 @@ export default function IncidentDetails({ incident }: IncidentDetailsProps): Rea
       {paragraphs.length > 0 && (
         <Section title="Description">
           {paragraphs.map((paragraph, index) => (
-            <Text key={index} selectable>
-              {paragraph.trim()}
-            </Text>
+            <Paragraph key={index} text={paragraph.trim()} />
           ))}
         </Section>
       )}

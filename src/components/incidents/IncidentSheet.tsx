@@ -4,10 +4,11 @@ import { useMemo, type ReactElement } from "react";
 
 import { useLocationAction } from "../../hooks/useLocationAction";
 import { useSetting, useStore } from "../../hooks/useStore";
-import { describeProximity } from "../../lib/format/incidents";
+import { useTheme } from "../../hooks/useTheme";
+import { describeProximity, getNotableStatus } from "../../lib/format/incidents";
 import { parseFeedId } from "../../lib/incidents/identity";
 import { getIncidentProximity } from "../../lib/incidents/proximity";
-import { isSerious } from "../../models/incident";
+import { isSerious, type Incident } from "../../models/incident";
 import Badge from "../ui/Badge";
 import DetailSheet from "../ui/DetailSheet";
 import Notice from "../ui/Notice";
@@ -46,10 +47,7 @@ export default function IncidentSheet({ incidentId }: IncidentSheetProps): React
         ) : (
           <>
             <SeverityBadge incident={incident} />
-            <Badge
-              icon={CATEGORY_ICONS[incident.category]}
-              label={CATEGORY_LABELS[incident.category]}
-            />
+            <SecondaryBadge incident={incident} />
           </>
         )
       }
@@ -69,5 +67,16 @@ export default function IncidentSheet({ incidentId }: IncidentSheetProps): React
       )}
       <IncidentDetails incident={incident} />
     </DetailSheet>
+  );
+}
+
+/** An emergency's instruction, which a long title would push out of view, or else the category. */
+function SecondaryBadge({ incident }: { incident: Incident }): ReactElement {
+  const theme = useTheme();
+  const status = incident.severity === "emergency" ? getNotableStatus(incident) : undefined;
+  return status === undefined ? (
+    <Badge icon={CATEGORY_ICONS[incident.category]} label={CATEGORY_LABELS[incident.category]} />
+  ) : (
+    <Badge label={status} colors={{ fill: theme.muted, text: theme.danger }} />
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { SEARCH_KINDS, type SearchKind } from "../../lib/search/searchResults";
-import { SPACING } from "../../theme/layout";
 import Chip from "../ui/Chip";
+import ChipRow from "../ui/ChipRow";
 import { KIND_DETAILS } from "./searchKinds";
 
 const FILTER_OPTIONS = [
@@ -19,15 +19,7 @@ interface KindChipsProps {
 
 export default function KindChips({ selectedKind, onSelectKind }: KindChipsProps): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      accessibilityLabel="Kind of result"
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow accessibilityLabel="Kind of result">
       {FILTER_OPTIONS.map(({ kind, label }) => (
         <Chip
           key={label}
@@ -37,12 +29,10 @@ export default function KindChips({ selectedKind, onSelectKind }: KindChipsProps
           style={styles.chip}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0 },
-  chips: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   chip: { flexGrow: 1 },
 });

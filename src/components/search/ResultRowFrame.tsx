@@ -40,7 +40,7 @@ export default function ResultRowFrame({
       {icon}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <Text variant="button" numberOfLines={2} style={styles.title}>
+          <Text variant="button" numberOfLines={3} style={styles.title}>
             {title}
           </Text>
           {distanceText !== undefined && (

@@ -20,7 +20,7 @@ export default function ElementsMissingState(): ReactElement {
     (state) => state.groupStatuses.stations,
   );
   const mapAction = {
-    label: "Back to the map",
+    label: "Open the map",
     onPress: () => navigation.navigate("Tabs", { screen: "Map" }),
   };
 

@@ -49,7 +49,7 @@ function SavedElementsNotice(): ReactElement | null {
   const isOnline = useStore("device", (state) => state.isOnline);
   const { fetchedAt, failure } = useStore("spacecraft", (state) => state.groupStatuses.stations);
   const savedText = `Using orbits saved ${fetchedAt === undefined ? "earlier" : formatAge(fetchedAt, nowMs)}.`;
-  if (!isOnline) return <Notice icon={WifiOff} text={`Offline. ${savedText}`} />;
+  if (!isOnline) return <Notice icon={WifiOff} text={`You're offline. ${savedText}`} />;
   return failure ? (
     <Notice icon={CloudOff} text={`${savedText} ${describeFailure(failure)}`} />
   ) : null;

@@ -18,6 +18,7 @@ import ActionButton from "../ui/ActionButton";
 import Badge from "../ui/Badge";
 import Button from "../ui/Button";
 import DetailSheet from "../ui/DetailSheet";
+import IconTile from "../ui/IconTile";
 import Notice from "../ui/Notice";
 import SkeletonList from "../ui/SkeletonList";
 import OutdatedElementsNotice from "./OutdatedElementsNotice";
@@ -78,12 +79,13 @@ function LoadedSheet({ spacecraft }: { spacecraft: Spacecraft }): ReactElement {
     <DetailSheet
       badges={
         <>
-          <Badge icon={Satellite} label={SPACECRAFT_GROUP_LABELS[spacecraft.group]} />
+          <Badge label={SPACECRAFT_GROUP_LABELS[spacecraft.group]} />
           {nextPass && nextPass.riseAt <= nowMs && (
             <Badge label="Passing now" colors={PASSING_COLORS} />
           )}
         </>
       }
+      icon={<IconTile icon={Satellite} size={48} />}
       title={spacecraft.name}
       subtitle={station ? `Docked to ${station.name}` : spacecraft.fullName}
       sentence={observer && isInOrbit ? describeNextPass(nextPass, nowMs) : undefined}

@@ -39,7 +39,7 @@ export default function StationPasses({ stations, observer }: StationPassesProps
           message="No space station climbs 10° above your horizon in the next two days."
           action={
             firstStation && {
-              label: "Find it on the globe",
+              label: `Find ${firstStation.name} on the globe`,
               onPress: () => showSpacecraft(firstStation.noradId),
             }
           }

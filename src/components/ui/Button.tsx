@@ -5,7 +5,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import { useTheme } from "../../hooks/useTheme";
 import { PALETTE } from "../../theme/colors";
-import { RADII, SPACING } from "../../theme/layout";
+import { COMPACT_MAX_FONT_SCALE, RADII, SPACING } from "../../theme/layout";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
@@ -49,7 +49,11 @@ export default function Button({
         />
       )}
       {Icon && <Icon color={color} size={18} />}
-      <Text variant="button" style={[styles.label, { color }]}>
+      <Text
+        variant="button"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={[styles.label, { color }]}
+      >
         {label}
       </Text>
     </Touchable>

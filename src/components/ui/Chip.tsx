@@ -5,7 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useTheme } from "../../hooks/useTheme";
 import { PALETTE } from "../../theme/colors";
-import { MIN_TOUCH_SIZE, RADII, SPACING } from "../../theme/layout";
+import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING } from "../../theme/layout";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
@@ -46,7 +46,11 @@ export default function Chip({
     >
       <View style={[styles.chip, { backgroundColor: isSelected ? PALETTE.accent : theme.muted }]}>
         {Icon && <Icon color={color} size={15} />}
-        <Text variant="label" style={[styles.label, { color }]}>
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={[styles.label, { color }]}
+        >
           {label}
         </Text>
       </View>

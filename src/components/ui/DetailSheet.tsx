@@ -42,6 +42,11 @@ export default function DetailSheet({
     <Sheet
       openHeight={useSheetHeight()}
       header={<View style={styles.badges}>{badges}</View>}
+      scrolledHeader={
+        <Text variant="cardTitle" numberOfLines={1}>
+          {title}
+        </Text>
+      }
       actions={actions}
       onClose={clearSelection}
     >
@@ -78,5 +83,5 @@ const styles = StyleSheet.create({
   titles: { gap: SPACING.xxs, marginBottom: -SPACING.xs },
   titleRow: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   titleTexts: { flex: 1, gap: SPACING.xxs },
-  sentence: { marginTop: SPACING.xxs },
+  sentence: { marginTop: SPACING.xs },
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from "react-native";
 
 import { ThemeContext, useSystemTheme } from "../../hooks/useTheme";
-import { PALETTE } from "../../theme/colors";
+import { applyOpacity, PALETTE } from "../../theme/colors";
 import { RADII, SPACING } from "../../theme/layout";
 import Card from "./Card";
 import Text from "./Text";
@@ -22,7 +22,7 @@ export default function Dialog({ title, onClose, children }: DialogProps): React
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
           {/* A dialog can be opened from a surface that has colours of its own. */}
           <ThemeContext value={theme}>
-            <Card style={styles.card}>
+            <Card style={[styles.card, { borderColor: applyOpacity(theme.foreground, 0.16) }]}>
               <Text role="heading" variant="heading">
                 {title}
               </Text>

@@ -7,7 +7,7 @@ import { SPACING } from "../../theme/layout";
 import Text from "./Text";
 
 // A longer value reads better as a paragraph under its label.
-const MAX_INLINE_VALUE_LENGTH = 48;
+const MAX_INLINE_VALUE_LENGTH = 30;
 
 interface KeyValueRowProps {
   label: string;

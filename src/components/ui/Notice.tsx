@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useTheme } from "../../hooks/useTheme";
 import { applyOpacity, PALETTE, type TextTone } from "../../theme/colors";
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "../../theme/layout";
@@ -21,6 +22,7 @@ export default function Notice({
   tone = "mutedForeground",
   action,
 }: NoticeProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const color = useTheme()[tone];
   // The light theme's caution text is brown, which makes a beige tint.
   const tintColor = tone === "caution" ? PALETTE.amber : color;
@@ -29,13 +31,17 @@ export default function Notice({
     borderColor: applyOpacity(tintColor, 0.3),
   };
   return (
-    <View style={[styles.notice, tint]}>
+    <View style={[styles.notice, tint, isTextLarge && styles.wrappingNotice]}>
       <Icon color={color} size={18} />
       <Text variant="secondary" style={styles.text}>
         {text}
       </Text>
       {action && (
-        <Touchable accessibilityLabel={action.label} onPress={action.onPress} style={styles.action}>
+        <Touchable
+          accessibilityLabel={action.label}
+          onPress={action.onPress}
+          style={[styles.action, isTextLarge && styles.fullWidthAction]}
+        >
           <Text variant="label" tone="accent">
             {action.label}
           </Text>
@@ -54,6 +60,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.tile,
     borderWidth: 1,
   },
+  wrappingNotice: { flexWrap: "wrap", rowGap: 0 },
   text: { flex: 1, paddingVertical: 10 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
@@ -62,4 +69,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingLeft: SPACING.xs,
   },
+  fullWidthAction: { width: "100%", maxWidth: "100%", alignItems: "flex-end" },
 });

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import type { TextTone } from "../../theme/colors";
 import { SPACING } from "../../theme/layout";
 import IconTile from "./IconTile";
@@ -25,9 +26,11 @@ export default function Row({
   iconColor,
   children,
 }: RowProps): ReactElement {
+  // Large text needs the width more than the decoration.
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.row}>
-      {icon && <IconTile icon={icon} color={iconColor} />}
+      {icon && !isTextLarge && <IconTile icon={icon} color={iconColor} />}
       <View style={styles.texts}>
         <Text variant="rowTitle">{title}</Text>
         {subtitle !== undefined && (

@@ -1,12 +1,12 @@
 import { LinearGradient } from "expo-linear-gradient";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import type { ReactElement, ReactNode } from "react";
+import { useMemo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useTheme } from "../../hooks/useTheme";
+import { ThemeContext, useTheme } from "../../hooks/useTheme";
 import { applyOpacity, PALETTE } from "../../theme/colors";
-import { SPACING } from "../../theme/layout";
+import { COMPACT_MAX_FONT_SCALE, SPACING } from "../../theme/layout";
 import IconButton from "./IconButton";
 import Text from "./Text";
 
@@ -31,25 +31,40 @@ export default function Screen({
 }: ScreenProps): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  // The grey of a muted control disappears on the wash.
+  const headerTheme = useMemo(
+    () => ({ ...theme, muted: applyOpacity(theme.accent, 0.12) }),
+    [theme],
+  );
   return (
     <View style={[styles.screen, { backgroundColor: theme.background }]}>
-      <LinearGradient
-        colors={HEADER_WASH}
-        style={[styles.header, { paddingTop: insets.top + SPACING.md, borderColor: theme.border }]}
-      >
-        {onBack && <IconButton icon={ChevronLeft} accessibilityLabel="Back" onPress={onBack} />}
-        <View style={styles.titles}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text isTabular variant="caption" tone="mutedForeground">
-              {subtitle}
+      <ThemeContext value={headerTheme}>
+        <LinearGradient
+          colors={HEADER_WASH}
+          style={[
+            styles.header,
+            { paddingTop: insets.top + SPACING.md, borderColor: theme.border },
+          ]}
+        >
+          {onBack && <IconButton icon={ChevronLeft} accessibilityLabel="Back" onPress={onBack} />}
+          <View style={styles.titles}>
+            <Text role="heading" variant="title">
+              {title}
             </Text>
-          )}
-        </View>
-        {accessory}
-      </LinearGradient>
+            {subtitle !== undefined && (
+              <Text
+                isTabular
+                variant="caption"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                tone="mutedForeground"
+              >
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {accessory}
+        </LinearGradient>
+      </ThemeContext>
       {children}
     </View>
   );

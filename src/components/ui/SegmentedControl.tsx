@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useRuntime } from "../../hooks/useRuntime";
 import { useTheme } from "../../hooks/useTheme";
-import { MIN_TOUCH_SIZE, RADII, SPACING } from "../../theme/layout";
+import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING } from "../../theme/layout";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
@@ -43,6 +43,7 @@ export default function SegmentedControl<T>({
             <View style={[styles.segment, isSelected && selectedStyle]}>
               <Text
                 variant="label"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
                 tone={isSelected ? "foreground" : "mutedForeground"}
                 style={styles.label}
               >

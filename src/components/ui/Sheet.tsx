@@ -11,6 +11,7 @@ import {
   useCallback,
   useContext,
   useMemo,
+  useState,
   type ReactElement,
   type ReactNode,
 } from "react";
@@ -22,6 +23,9 @@ import { RADII, SHADOWS, SPACING } from "../../theme/layout";
 import IconButton from "./IconButton";
 import SheetHandle from "./SheetHandle";
 
+// About one line of a title.
+const SCROLLED_OFFSET = 28;
+
 // The library takes the footer as a component type. A context keeps that type constant, so that
 // the buttons are not remounted in the middle of a press.
 const ActionsContext = createContext<ReactNode>(undefined);
@@ -30,6 +34,8 @@ interface SheetProps {
   openHeight: number;
   /** Shown beside the close button. */
   header: ReactNode;
+  /** Replaces `header` once the top of the content has scrolled away. */
+  scrolledHeader?: ReactNode;
   /** Pinned to the bottom at every height. */
   actions?: ReactNode;
   onClose: () => void;
@@ -40,6 +46,7 @@ interface SheetProps {
 export default function Sheet({
   openHeight,
   header,
+  scrolledHeader = header,
   actions,
   onClose,
   children,
@@ -47,6 +54,7 @@ export default function Sheet({
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const snapPoints = useMemo(() => [openHeight, "100%"], [openHeight]);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   useFocusEffect(
     useCallback(() => {
@@ -76,11 +84,16 @@ export default function Sheet({
         handleComponent={SheetHandle}
         footerComponent={actions ? ActionBar : undefined}
       >
-        <View style={styles.header}>
-          <View style={styles.headerContent}>{header}</View>
+        <View style={[styles.header, isScrolled && { borderColor: theme.border }]}>
+          <View style={styles.headerContent}>{isScrolled ? scrolledHeader : header}</View>
           <IconButton icon={X} accessibilityLabel="Close" onPress={onClose} />
         </View>
-        <BottomSheetScrollView enableFooterMarginAdjustment={Boolean(actions)}>
+        <BottomSheetScrollView
+          onScroll={({ nativeEvent }) =>
+            setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)
+          }
+          enableFooterMarginAdjustment={Boolean(actions)}
+        >
           <View style={styles.content}>{children}</View>
         </BottomSheetScrollView>
       </BottomSheet>
@@ -120,6 +133,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.md,
+    borderBottomWidth: 1,
+    borderColor: "transparent",
   },
   headerContent: { flex: 1 },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxl },

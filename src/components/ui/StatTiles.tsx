@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useTheme } from "../../hooks/useTheme";
+import type { TextTone } from "../../theme/colors";
 import { RADII, SPACING } from "../../theme/layout";
 import IconTile from "./IconTile";
 import Text from "./Text";
@@ -12,6 +13,7 @@ export interface Stat {
   icon: LucideIcon;
   label: string;
   value: string;
+  tone?: TextTone;
   /** Takes a whole row. */
   isWide?: boolean;
 }
@@ -26,7 +28,7 @@ export default function StatTiles({ stats }: StatTilesProps): ReactElement {
   const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.grid}>
-      {stats.map(({ icon, label, value, isWide }) => (
+      {stats.map(({ icon, label, value, tone, isWide }) => (
         <View
           key={label}
           accessible
@@ -37,12 +39,12 @@ export default function StatTiles({ stats }: StatTilesProps): ReactElement {
             { backgroundColor: theme.muted, borderColor: theme.border },
           ]}
         >
-          <IconTile icon={icon} size={32} />
+          <IconTile icon={icon} color={tone && theme[tone]} size={32} />
           <View style={styles.texts}>
             <Text variant="footnote" tone="mutedForeground">
               {label}
             </Text>
-            <Text isTabular variant="stat">
+            <Text isTabular variant="stat" tone={tone}>
               {value}
             </Text>
           </View>

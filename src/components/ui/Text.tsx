@@ -5,10 +5,15 @@ import { useTheme } from "../../hooks/useTheme";
 import type { TextTone } from "../../theme/colors";
 import { TYPOGRAPHY, type TextVariant } from "../../theme/typography";
 
-// Large variants are already legible, and at 200% one word would overflow a small phone.
-const LARGE_FONT_SIZE = 20;
-const LARGE_MAX_FONT_SCALE = 1.4;
 const MAX_FONT_SCALE = 2;
+// Large variants are already legible, and at 200% one word would overflow a small phone.
+const LARGE_MAX_FONT_SCALE = 1.4;
+// Keeps scaled headings and values smaller than a scaled title.
+const MAX_SCALED_FONT_SIZE = 30;
+
+function getMaxFontScale(fontSize: number): number {
+  return Math.min(MAX_FONT_SCALE, Math.max(LARGE_MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / fontSize));
+}
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -28,9 +33,7 @@ export default function Text({
   const typography = TYPOGRAPHY[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        typography.fontSize >= LARGE_FONT_SIZE ? LARGE_MAX_FONT_SCALE : MAX_FONT_SCALE
-      }
+      maxFontSizeMultiplier={getMaxFontScale(typography.fontSize)}
       style={[typography, { color: theme[tone] }, isTabular && styles.tabular, style]}
       {...textProps}
     />

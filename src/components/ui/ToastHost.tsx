@@ -12,7 +12,7 @@ const TOAST_CONFIG: ToastConfig = {
   notice: ({ text1 }) =>
     text1 && (
       <OverlayCard style={styles.toast}>
-        <Text variant="label">{text1}</Text>
+        <Text variant="rowTitle">{text1}</Text>
       </OverlayCard>
     ),
 };
@@ -20,13 +20,14 @@ const TOAST_CONFIG: ToastConfig = {
 export default function ToastHost(): ReactElement {
   // The library keeps a toast of the default type mounted, and its own is an unlabelled button.
   return (
-    <Toast type="notice" config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACING.md} />
+    <Toast type="notice" config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACING.sm} />
   );
 }
 
 const styles = StyleSheet.create({
   toast: {
-    marginHorizontal: SPACING.xxl,
+    alignSelf: "stretch",
+    marginHorizontal: SPACING.md,
     padding: SPACING.lg,
     backgroundColor: DARK_COLORS.border,
   },
