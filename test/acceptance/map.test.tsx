@@ -45,6 +45,16 @@ it("opens on the globe when location is refused", async () => {
   expect(getMapCamera().zoom).toBe(1);
 });
 
+it("opens on the globe when its button is pressed before the map has loaded", async () => {
+  const MapSurface = jest.fn(() => null);
+  await renderApp({ ...createTestServices(), MapSurface });
+
+  await pressControl("Show the globe");
+
+  const [{ cameraMoves }] = MapSurface.mock.lastCall;
+  expect(cameraMoves.getState().zoom).toBe(1);
+});
+
 it("names each saved location", async () => {
   await renderApp(createTestServices({ settings: { savedLocations: [HOME] } }));
 

@@ -20,7 +20,8 @@ export default function CameraButtons(): ReactElement {
   }
 
   function handleShowGlobe(): void {
-    const center = stores.map.getState().viewport?.center;
+    // There is no viewport until the map loads. Without a position it opens on the globe anyway.
+    const center = stores.map.getState().viewport?.center ?? position;
     if (center) moveCamera(center, GLOBE_ZOOM);
   }
 
