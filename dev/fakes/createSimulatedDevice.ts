@@ -1,4 +1,5 @@
 import { createFeedSources } from "../../src/feeds/feedSources";
+import { NSW_RFS_URL } from "../../src/feeds/incidents/nswRfsSource";
 import { SECOND_MS } from "../../src/models/time";
 import type { AppServices } from "../../src/services/AppServices";
 import type { HttpClient } from "../../src/services/HttpClient";
@@ -7,6 +8,7 @@ import { FakeBackgroundScheduler } from "./FakeBackgroundScheduler";
 import { FakeHttpClient } from "./FakeHttpClient";
 import { FakeLocationService } from "./FakeLocationService";
 import { FakeNetworkMonitor } from "./FakeNetworkMonitor";
+import { createNearbyIncidentResponder } from "./incidents/nswRfs";
 import { MemoryStorage } from "./MemoryStorage";
 
 const NETWORK_LOSS_DELAY_MS = 6 * SECOND_MS;
@@ -54,6 +56,9 @@ export function createSimulatedDevice({
   }
   if (scenarioId === "location-denied") {
     location.permissions = { foreground: "denied", background: "denied" };
+  }
+  if (scenarioId === "nearby-incident") {
+    httpClient.setResponse(NSW_RFS_URL, createNearbyIncidentResponder());
   }
   if (scenarioId === "offline") setTimeout(() => network.setOnline(false), NETWORK_LOSS_DELAY_MS);
 

@@ -1,6 +1,7 @@
 import type { Geometry } from "geojson";
 
 import { NSW_RFS_URL } from "../../../src/feeds/incidents/nswRfsSource";
+import { waitForDelay } from "../../../src/lib/time";
 import { SECOND_MS, type Timestamp } from "../../../src/models/time";
 import type { FakeRequest } from "../FakeProvider";
 import {
@@ -18,7 +19,7 @@ import {
   type FakeRecord,
 } from "./wireFormat";
 
-const NEARBY_INCIDENT_DELAY_MS = 10 * SECOND_MS;
+const NEARBY_INCIDENT_DELAY_MS = 4 * SECOND_MS;
 
 export interface NswIncident extends FakeRecord {
   id: number;
@@ -117,3 +118,19 @@ export const respondAsNswRfs = createIncidentProvider({
   listRecords: listIncidents,
   listHighLoadRecords: listHighLoadIncidents,
 });
+
+/**
+ * Returns the responses of the `nearby-incident` scenario. The first is delayed until the new
+ * warning is issued, because the app would not poll again for 5 minutes.
+ */
+export function createNearbyIncidentResponder(): (url: string) => Promise<string> {
+  let startedAt: Timestamp | undefined;
+  return async (url) => {
+    if (startedAt === undefined) {
+      startedAt = Date.now();
+      await waitForDelay(NEARBY_INCIDENT_DELAY_MS);
+    }
+    const nowMs = startedAt + NEARBY_INCIDENT_DELAY_MS;
+    return respondAsNswRfs({ url, scenarioId: "nearby-incident", startedAt, nowMs }) ?? "";
+  };
+}
