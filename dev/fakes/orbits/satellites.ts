@@ -22,7 +22,7 @@ const LAST_STARLINK_ID = 100_099;
 
 export function createBrightRecords(startedAt: Timestamp): OmmRecord[] {
   const random = createRandom(1);
-  return Array.from({ length: BRIGHT_COUNT }, (_, index) => {
+  const inventedRecords = Array.from({ length: BRIGHT_COUNT - 1 }, (_, index) => {
     const rocketBodyName = BRIGHT_NAMES[index % (2 * BRIGHT_NAMES.length)];
     const name = rocketBodyName ?? `COSMOS ${1_200 + 7 * index}`;
     return createOmm(10_000 + 97 * index, name, `${1978 + (index % 40)}-0${10 + (index % 80)}B`, {
@@ -33,6 +33,14 @@ export function createBrightRecords(startedAt: Timestamp): OmmRecord[] {
       phaseDeg: 360 * random(),
     });
   });
+  const hubbleRecord = createOmm(20580, "HST", "1990-037B", {
+    epochAt: startedAt - EPOCH_AGE_MS,
+    altitudeKm: 480,
+    inclinationDeg: 28.5,
+    nodeDeg: 0,
+    phaseDeg: 0,
+  });
+  return [...inventedRecords, hubbleRecord];
 }
 
 export function createGpsRecords(startedAt: Timestamp): OmmRecord[] {

@@ -12,6 +12,7 @@ const STATION_NAMES: Record<number, Pick<CatalogEntry, "name" | "fullName">> = {
   25544: { name: "ISS", fullName: "International Space Station" },
   48274: { name: "Tiangong", fullName: "Chinese Space Station" },
 };
+const FULL_NAMES: Record<number, string> = { 20580: "Hubble Space Telescope" };
 const MODULE_PATTERN = /^(ISS \(|CSS \(|POISK$)/i;
 const DEBRIS_PATTERN = /\b(DEB|R\/B|MODULE)\b/i;
 const VISITING_PATTERN =
@@ -40,7 +41,7 @@ export function classifyRecord(
   const name = omm.OBJECT_NAME.trim().replace(/\s+/g, " ");
   if (MODULE_PATTERN.test(name)) return undefined;
   const group = SPACECRAFT_GROUP_BY_ELEMENT_GROUP[elementGroup];
-  if (group !== "visiting") return { name, group };
+  if (group !== "visiting") return { name, fullName: FULL_NAMES[omm.NORAD_CAT_ID], group };
   const isVisiting = VISITING_PATTERN.test(name) && !DEBRIS_PATTERN.test(name);
   return isVisiting ? { name: capitalizeWords(name), group } : undefined;
 }
