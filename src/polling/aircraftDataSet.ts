@@ -2,6 +2,7 @@ import { createPositionHistory } from "../lib/aircraft/positionHistory";
 import { mergeAndExpire } from "../lib/aircraft/trackedAircraft";
 import type { Aircraft, TrailPoint } from "../models/aircraft";
 import type { Timestamp } from "../models/time";
+import { getSelectedHex } from "../stores/selectionStore";
 import type { Stores } from "../stores/stores";
 
 /** Every aircraft received and not yet expired, including those that the layers hide. */
@@ -15,11 +16,6 @@ export interface AircraftDataSet {
   /** Returns the aircraft that pass the layers, and the selected aircraft in any case. */
   listVisible(): Aircraft[];
   getSelectedTrail(): TrailPoint[];
-}
-
-export function getSelectedHex(stores: Pick<Stores, "selection">): string | undefined {
-  const { selection } = stores.selection.getState();
-  return selection?.kind === "aircraft" ? selection.hex : undefined;
 }
 
 export function createAircraftDataSet(

@@ -2,13 +2,14 @@ import type { AircraftResult } from "../feeds/aircraft/parseAircraftBody";
 import { describeFeedError } from "../feeds/FeedError";
 import { isWiderThanCoverage } from "../lib/aircraft/coverage";
 import { alignToDeviceClock } from "../lib/aircraft/trackedAircraft";
-import { hasIntervalElapsed } from "../lib/time";
+import { hasIntervalElapsed, yieldToEventLoop } from "../lib/time";
 import type { CoverageCircle } from "../models/aircraft";
 import { MINUTE_MS, type Timestamp } from "../models/time";
 import type { AircraftState } from "../stores/aircraftStore";
+import { getSelectedHex } from "../stores/selectionStore";
 import { createEmergencyAnnouncer } from "./aircraftAnnouncer";
 import { createAircraftCache, type AircraftSnapshot } from "./aircraftCache";
-import { createAircraftDataSet, getSelectedHex } from "./aircraftDataSet";
+import { createAircraftDataSet } from "./aircraftDataSet";
 import { createAircraftLookup, type AircraftLookupCommands } from "./aircraftLookup";
 import { createQueryPlanner, type PlannedQuery } from "./aircraftQueryPlanner";
 import type { Poller, PollerContext } from "./Poller";
@@ -72,7 +73,8 @@ export function createAircraftPoller(context: PollerContext): AircraftPoller {
     announcer.announceNewEmergencies();
     if (hasIntervalElapsed(cacheSavedAt, CACHE_SAVE_INTERVAL_MS, nowMs)) {
       cacheSavedAt = nowMs;
-      cache.save();
+      // Choosing the nearest aircraft would lengthen the task that has just parsed the body.
+      void yieldToEventLoop().then(cache.save);
     }
   }
 

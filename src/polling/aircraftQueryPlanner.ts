@@ -9,8 +9,8 @@ import { hasIntervalElapsed } from "../lib/time";
 import type { Aircraft, CoverageCircle } from "../models/aircraft";
 import { GLOBE_ZOOM_THRESHOLD } from "../models/camera";
 import { SECOND_MS, type Timestamp } from "../models/time";
+import { getSelectedHex } from "../stores/selectionStore";
 import type { Stores } from "../stores/stores";
-import { getSelectedHex } from "./aircraftDataSet";
 
 // Half a scheduler tick under 10 s, so that timer jitter does not postpone a poll to 11 s.
 const POLL_INTERVAL_MS = 9.5 * SECOND_MS;

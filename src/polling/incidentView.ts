@@ -1,3 +1,4 @@
+import memoizeOne from "memoize-one";
 import { shallow } from "zustand/vanilla/shallow";
 
 import { listCoveringFeedIds } from "../feeds/incidents/coverage";
@@ -8,6 +9,7 @@ import { findCurrentIncident, parseFeedId } from "../lib/incidents/identity";
 import { isSelectedByViewport } from "../lib/incidents/regions";
 import { FEED_IDS, type FeedId, type Incident } from "../models/incident";
 import type { IncidentState, SelectedIncident } from "../stores/incidentStore";
+import { getSelectedIncidentId } from "../stores/selectionStore";
 import type { Stores } from "../stores/stores";
 
 /** Derives `activeFeedIds`, `visibleIncidents` and `selectedIncident` from the other stores. */
@@ -20,17 +22,12 @@ export interface IncidentView {
   getListedSelection(): Incident | undefined;
 }
 
-function getSelectedId(stores: Stores): string | undefined {
-  const { selection } = stores.selection.getState();
-  return selection?.kind === "incident" ? selection.incidentId : undefined;
-}
-
 /** Returns the feeds to poll, those nearest to the user first. */
 function listActiveFeedIds(stores: Stores): FeedId[] {
   const { layers, alertsOn, alertFeeds, savedLocations } = stores.settings.getState().settings;
   const { position } = stores.location.getState();
   const { viewport } = stores.map.getState();
-  const selectedFeedId = parseFeedId(getSelectedId(stores) ?? "");
+  const selectedFeedId = parseFeedId(getSelectedIncidentId(stores) ?? "");
   const feedIds = [
     // The danger banner needs these even when their layer and their alerts are off.
     ...listCoveringFeedIds(position ? [position] : []),
@@ -46,17 +43,6 @@ function listActiveFeedIds(stores: Stores): FeedId[] {
   return [...new Set(feedIds)];
 }
 
-/** Returns a function that repeats its last result while its arguments are shallowly equal. */
-function memoizeLast<TArguments extends unknown[], TResult>(
-  compute: (...args: TArguments) => TResult,
-): (...args: TArguments) => TResult {
-  let last: { args: TArguments; result: TResult } | undefined;
-  return (...args) => {
-    if (!last || !shallow(last.args, args)) last = { args, result: compute(...args) };
-    return last.result;
-  };
-}
-
 function keepIfEqual<T>(previous: T, next: T): T {
   return shallow(previous, next) ? previous : next;
 }
@@ -65,11 +51,11 @@ export function createIncidentView(stores: Stores): IncidentView {
   const outlinedIncidents = new WeakMap<Incident, Incident>();
   let listedSelection: Incident | undefined;
 
-  const mergeLists = memoizeLast((...lists: (readonly Incident[])[]) =>
+  const mergeLists = memoizeOne((...lists: (readonly Incident[])[]) =>
     mergeEarthquakes(lists.flat()),
   );
 
-  const findListedIncident = memoizeLast(
+  const findListedIncident = memoizeOne(
     (
       incidentId: string,
       lastKnownCopy: Incident | undefined,
@@ -81,7 +67,7 @@ export function createIncidentView(stores: Stores): IncidentView {
   );
 
   // The selection is drawn with its resolved outline, and even when its layer is off.
-  const includeSelection = memoizeLast(
+  const includeSelection = memoizeOne(
     (shownIncidents: readonly Incident[], selection: Incident | undefined) =>
       !selection || shownIncidents.includes(selection)
         ? shownIncidents
@@ -130,7 +116,7 @@ export function createIncidentView(stores: Stores): IncidentView {
     const state = { ...stores.incidents.getState(), ...changes };
     const activeFeedIds = keepIfEqual(state.activeFeedIds, listActiveFeedIds(stores));
     const shownIncidents = listShownIncidents(state, activeFeedIds);
-    const selectedId = getSelectedId(stores);
+    const selectedId = getSelectedIncidentId(stores);
     const { listed, selected } = selectedId
       ? resolveSelection(state, selectedId, shownIncidents)
       : {};

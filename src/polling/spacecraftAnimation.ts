@@ -8,6 +8,7 @@ import { hasIntervalElapsed, yieldToEventLoop } from "../lib/time";
 import { GLOBE_ZOOM_THRESHOLD } from "../models/camera";
 import type { GroundTrack, Spacecraft, StarlinkMarker } from "../models/spacecraft";
 import { MINUTE_MS, SECOND_MS, type Timestamp } from "../models/time";
+import { getSelectedNoradId } from "../stores/selectionStore";
 import type { Stores } from "../stores/stores";
 import type { PollingTask } from "./scheduler";
 
@@ -50,11 +51,11 @@ function getScene(stores: AnimationStores): Scene {
   const zoom = viewport?.zoom ?? Infinity;
   const { layers } = stores.settings.getState().settings;
   const { coreCatalog, starlinkCatalog } = stores.spacecraft.getState();
-  const { selection } = stores.selection.getState();
+
   return {
     core: layers.spacecraft && zoom < GLOBE_ZOOM_THRESHOLD ? coreCatalog : NONE,
     starlink: layers.starlink && zoom < STARLINK_MAX_ZOOM ? starlinkCatalog : NONE,
-    selectedId: selection?.kind === "spacecraft" ? selection.noradId : undefined,
+    selectedId: getSelectedNoradId(stores),
   };
 }
 

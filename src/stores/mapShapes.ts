@@ -28,27 +28,15 @@ import {
 } from "../lib/mapLayers/spacecraftShapes";
 import { getSubsolarPoint } from "../lib/orbit/sun";
 import type { TrailPoint } from "../models/aircraft";
-import type { Incident } from "../models/incident";
 import { MINUTE_MS, type Timestamp } from "../models/time";
 import type { Unsubscribe } from "../services/Unsubscribe";
-import type { IncidentState } from "./incidentStore";
+import { getSelectedHex, getSelectedNoradId } from "./selectionStore";
 import type { Stores } from "./stores";
 
 export interface MapShapeSource {
   shapes: StoreApi<MapShapes>;
   /** Keeps `shapes` up to date until the result is called. */
   start(): Unsubscribe;
-}
-
-/** Searches hidden feeds too, since an alert can open an incident whose layer is off. */
-function findIncident(
-  incidentsByFeed: IncidentState["incidentsByFeed"],
-  incidentId: string | undefined,
-): Incident | undefined {
-  if (incidentId === undefined) return undefined;
-  return Object.values(incidentsByFeed)
-    .flat()
-    .find((incident) => incident.id === incidentId);
 }
 
 function buildSelectedTrail(
@@ -67,7 +55,6 @@ export function createMapShapeSource(stores: Stores): MapShapeSource {
   const shapes = createStore<MapShapes>(() => emptyShapes);
   const memoized = {
     planAircraft: memoizeOne(planAircraft),
-    findIncident: memoizeOne(findIncident),
     buildAircraftShapes: memoizeOne(buildAircraftShapes),
     buildSelectedTrail: memoizeOne(buildSelectedTrail),
     buildCoverageShape: memoizeOne(buildCoverageShape),
@@ -85,9 +72,7 @@ export function createMapShapeSource(stores: Stores): MapShapeSource {
 
   function getAircraftShapes(region: DrawRegion): Partial<MapShapes> {
     const state = stores.aircraft.getState();
-    const { selection } = stores.selection.getState();
-    const selectedHex = selection?.kind === "aircraft" ? selection.hex : undefined;
-    const plan = memoized.planAircraft(state.aircraft, region, selectedHex);
+    const plan = memoized.planAircraft(state.aircraft, region, getSelectedHex(stores));
     // No marker moves after this time, so a stalled feed causes no further update.
     const motionEndsAt = (state.lastSuccessAt ?? Infinity) + MAX_EXTRAPOLATION_MS;
     const { nowMs } = stores.clock.getState();
@@ -101,10 +86,8 @@ export function createMapShapeSource(stores: Stores): MapShapeSource {
   }
 
   function getIncidentShapes(region: DrawRegion): Partial<MapShapes> {
-    const { visibleIncidents, incidentsByFeed } = stores.incidents.getState();
-    const { selection } = stores.selection.getState();
-    const selectedId = selection?.kind === "incident" ? selection.incidentId : undefined;
-    const selectedIncident = memoized.findIncident(incidentsByFeed, selectedId);
+    const { visibleIncidents, selectedIncident: selected } = stores.incidents.getState();
+    const selectedIncident = selected?.isNoLongerListed ? undefined : selected?.incident;
     return {
       ...memoized.buildIncidentShapes(visibleIncidents, region, selectedIncident),
       incidentAreas: memoized.buildAreaShape(visibleIncidents, region),
@@ -113,9 +96,8 @@ export function createMapShapeSource(stores: Stores): MapShapeSource {
 
   function getSpaceShapes(region: DrawRegion): Partial<MapShapes> {
     const { positions, starlinkMarkers, groundTracks } = stores.spacecraft.getState();
-    const { selection } = stores.selection.getState();
     const { nowMs } = stores.clock.getState();
-    const selectedId = selection?.kind === "spacecraft" ? selection.noradId : undefined;
+    const selectedId = getSelectedNoradId(stores);
     const isNightShown = region.zoom < MAX_NIGHT_ZOOM;
     return {
       ...memoized.buildSpacecraftShapes(positions, selectedId),

@@ -20,3 +20,22 @@ export function createSelectionStore(): StoreApi<SelectionState> {
     setFollowing: (isFollowing) => set({ isFollowing }),
   }));
 }
+
+interface SelectionStores {
+  selection: StoreApi<SelectionState>;
+}
+
+export function getSelectedHex(stores: SelectionStores): string | undefined {
+  const { selection } = stores.selection.getState();
+  return selection?.kind === "aircraft" ? selection.hex : undefined;
+}
+
+export function getSelectedIncidentId(stores: SelectionStores): string | undefined {
+  const { selection } = stores.selection.getState();
+  return selection?.kind === "incident" ? selection.incidentId : undefined;
+}
+
+export function getSelectedNoradId(stores: SelectionStores): number | undefined {
+  const { selection } = stores.selection.getState();
+  return selection?.kind === "spacecraft" ? selection.noradId : undefined;
+}

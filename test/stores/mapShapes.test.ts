@@ -1,4 +1,5 @@
 import { SOURCE_IDS } from "../../src/lib/mapLayers/sources";
+import { createIncidentView } from "../../src/polling/incidentView";
 import { createMapShapeSource } from "../../src/stores/mapShapes";
 import { createStores } from "../../src/stores/stores";
 import { createTestServices } from "../support/createTestServices";
@@ -75,6 +76,19 @@ it("draws a selected incident whose feed is hidden", () => {
   stores.incidents.setState({ incidentsByFeed: { usgs: [createIncident({ id: "usgs:1" })] } });
 
   stores.selection.getState().select({ kind: "incident", incidentId: "usgs:1" });
+  createIncidentView(stores).update();
 
   expect(listProperty(shapes.getState().pinnedIncidents, "incidentId")).toEqual(["usgs:1"]);
+});
+
+it("keeps the selection marker on a warning that is re-issued under a new id", () => {
+  const { stores, shapes } = startShapeSource();
+  const view = createIncidentView(stores);
+  const warning = createIncident({ id: "nsw-rfs:1" });
+  stores.selection.getState().select({ kind: "incident", incidentId: "nsw-rfs:1" });
+  view.update({ incidentsByFeed: { "nsw-rfs": [warning] } });
+
+  view.update({ incidentsByFeed: { "nsw-rfs": [{ ...warning, id: "nsw-rfs:2" }] } });
+
+  expect(listProperty(shapes.getState().pinnedIncidents, "incidentId")).toEqual(["nsw-rfs:2"]);
 });
