@@ -14,9 +14,4 @@ export class MemoryStorage implements KeyValueStorage {
     this.items.set(key, value);
     return Promise.resolve();
   }
-
-  removeItem(key: string): Promise<void> {
-    this.items.delete(key);
-    return Promise.resolve();
-  }
 }

@@ -7,7 +7,6 @@ import { readObject } from "../../src/feeds/incidents/parsing/fields";
 import { createIncidentSources } from "../../src/feeds/incidents/registry";
 import { parseJsonBody } from "../../src/feeds/parseJsonBody";
 import { ommSchema } from "../../src/lib/orbit/omm";
-import { summarizePasses } from "../../src/lib/orbit/passes";
 import { FEED_IDS } from "../../src/models/incident";
 import { MAX_BODY_BYTE_COUNT } from "../../src/services/axiosHttpClient";
 import { FakeHttpClient } from "../fakes/FakeHttpClient";
@@ -19,6 +18,7 @@ import {
   type CommandResult,
   type Options,
 } from "./command";
+import { summarizePasses } from "./summarizePasses";
 
 function readBody(filePath: string): string {
   if (statSync(filePath).size > MAX_BODY_BYTE_COUNT) {

@@ -5,8 +5,6 @@ import { useFeedProblems } from "./useFeedProblems";
 import { useStore } from "./useStore";
 
 export interface LocalFeedHealth {
-  /** True when the position is known and every feed that covers it is shown and current. */
-  isCurrent: boolean;
   /** False when only the worldwide feeds cover the user. */
   hasLocalAgency: boolean;
   /** The feed that matters most among those that are not current. */
@@ -33,7 +31,6 @@ export function useLocalFeedHealth(): LocalFeedHealth {
   const problems = useFeedProblems(feedIds);
   const problem = problems.find(({ kind }) => kind !== "loading") ?? problems[0];
   return {
-    isCurrent: position !== undefined && problem === undefined,
     hasLocalAgency: position !== undefined && isServedByLocalAgency(position),
     problem,
     summary: problem && summarizeProblem(problem),

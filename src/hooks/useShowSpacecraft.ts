@@ -5,7 +5,7 @@ import { getPosition } from "../lib/orbit/propagation";
 import { useRuntime } from "./useRuntime";
 import { useShowOnMap } from "./useShowOnMap";
 
-const GLOBE_ZOOM = 1.6;
+const SPACECRAFT_ZOOM = 1.6;
 
 /** Returns a function that opens a spacecraft's sheet and turns the globe to it. */
 export function useShowSpacecraft(): (noradId: number) => void {
@@ -19,7 +19,7 @@ export function useShowSpacecraft(): (noradId: number) => void {
         (spacecraft && getPosition(spacecraft, Date.now())) ?? stores.location.getState().position;
       showOnMap(
         { kind: "spacecraft", noradId },
-        position && { center: { lat: position.lat, lon: position.lon }, zoom: GLOBE_ZOOM },
+        position && { center: { lat: position.lat, lon: position.lon }, zoom: SPACECRAFT_ZOOM },
       );
     },
     [showOnMap, stores],

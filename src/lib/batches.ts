@@ -19,3 +19,13 @@ export async function mapInBatches<TItem, TResult>(
   }
   return results;
 }
+
+/** Returns consecutive slices of an array or a string. The last one can be shorter. */
+export function splitIntoChunks<T extends { length: number; slice(start: number, end: number): T }>(
+  items: T,
+  chunkLength: number,
+): T[] {
+  return Array.from({ length: Math.ceil(items.length / chunkLength) }, (_, index) =>
+    items.slice(index * chunkLength, (index + 1) * chunkLength),
+  );
+}

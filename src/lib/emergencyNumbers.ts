@@ -9,7 +9,7 @@ const REGION_CODES_BY_NUMBER = {
 };
 
 /** Returns the number that reaches the fire service in `regionCode` (ISO 3166), where known. */
-export function getEmergencyNumber(regionCode: string | undefined): string | undefined {
+function getEmergencyNumber(regionCode: string | undefined): string | undefined {
   const entry = Object.entries(REGION_CODES_BY_NUMBER).find(([, regionCodes]) =>
     regionCodes.split(" ").includes(regionCode ?? ""),
   );

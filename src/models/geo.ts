@@ -9,9 +9,12 @@ export interface Coordinate {
 /** Degrees. `west` is greater than `east` when the box crosses the antimeridian. */
 export type BoundingBox = readonly [west: number, south: number, east: number, north: number];
 
-export interface UserPosition extends Coordinate {
-  /** Height above the ellipsoid; absent when the device reports none. */
+export interface ElevatedCoordinate extends Coordinate {
+  /** Height above the ellipsoid. A point without one counts as being at sea level. */
   altitudeM?: number;
+}
+
+export interface UserPosition extends ElevatedCoordinate {
   measuredAt: Timestamp;
 }
 

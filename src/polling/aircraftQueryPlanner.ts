@@ -1,10 +1,6 @@
 import { isValidQuery, type AircraftQuery } from "../feeds/aircraft/aircraftQuery";
-import {
-  containsCircle,
-  createCoveringCircle,
-  getViewRadiusKm,
-  mergeCircles,
-} from "../lib/aircraft/coverage";
+import { containsCircle, createCoveringCircle, mergeCircles } from "../lib/aircraft/coverage";
+import { getViewRadiusKm } from "../lib/geo/bounds";
 import { hasIntervalElapsed } from "../lib/time";
 import type { Aircraft, CoverageCircle } from "../models/aircraft";
 import { GLOBE_ZOOM_THRESHOLD } from "../models/camera";

@@ -1,6 +1,6 @@
+import { listWatchedLocations } from "../lib/alerts/watchedLocations";
 import { runDetached } from "../lib/logging";
 import { hasIntervalElapsed } from "../lib/time";
-import type { Coordinate } from "../models/geo";
 import { FEED_IDS, type FeedId, type Incident } from "../models/incident";
 import { MINUTE_MS, type Timestamp } from "../models/time";
 import { createIncidentRepository, isFeedDue, type FeedSnapshot } from "./incidentRepository";
@@ -48,12 +48,6 @@ export function createIncidentPoller({ services, stores }: PollerContext): Incid
     }
   }
 
-  function listWatchedLocations(): Coordinate[] {
-    const { position } = stores.location.getState();
-    const { savedLocations } = stores.settings.getState().settings;
-    return position ? [position, ...savedLocations] : savedLocations;
-  }
-
   function isPollDue(feedId: FeedId, nowMs: Timestamp): boolean {
     const { activeFeedIds, statusByFeed } = stores.incidents.getState();
     const status = statusByFeed[feedId];
@@ -66,8 +60,11 @@ export function createIncidentPoller({ services, stores }: PollerContext): Incid
   }
 
   async function pollFeed(feedId: FeedId): Promise<void> {
+    const { position } = stores.location.getState();
+    const { savedLocations } = stores.settings.getState().settings;
+    const locations = listWatchedLocations(position, savedLocations);
     const options = { isRetry: retryFeedIds.has(feedId), isOffline };
-    const snapshot = await repository.refreshFeed(feedId, listWatchedLocations(), options);
+    const snapshot = await repository.refreshFeed(feedId, locations, options);
     retryFeedIds.delete(feedId);
     publishFeed(feedId, snapshot);
   }

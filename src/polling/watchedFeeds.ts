@@ -1,18 +1,14 @@
 import { listCoveringFeedIds } from "../feeds/incidents/coverage";
 import { INCIDENT_FEEDS } from "../feeds/incidents/registry";
-import { getLongitudeSpanDeg } from "../lib/geo/bounds";
+import { getBoundsCenter } from "../lib/geo/bounds";
 import { getDistanceKm } from "../lib/geo/sphere";
-import type { BoundingBox, Coordinate } from "../models/geo";
+import type { Coordinate } from "../models/geo";
 import type { FeedId } from "../models/incident";
-
-function getCenter(region: BoundingBox): Coordinate {
-  return { lat: (region[1] + region[3]) / 2, lon: region[0] + getLongitudeSpanDeg(region) / 2 };
-}
 
 function getAgencyDistanceKm(feedId: FeedId, location: Coordinate): number {
   const { regions } = INCIDENT_FEEDS[feedId];
   if (!regions) return Number.MAX_SAFE_INTEGER;
-  return Math.min(...regions.map((region) => getDistanceKm(location, getCenter(region))));
+  return Math.min(...regions.map((region) => getDistanceKm(location, getBoundsCenter(region))));
 }
 
 /**

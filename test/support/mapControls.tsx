@@ -9,7 +9,7 @@ import { advanceTime } from "./renderApp";
 const SCREEN_POINT = { screenPointX: 195, screenPointY: 400 };
 
 /** Returns the GeoJSON features that the native map holds for a source of `LAYERS_BY_SOURCE`. */
-export function listSourceFeatures(sourceId) {
+function listSourceFeatures(sourceId) {
   const source = listHostElements("RNMBXShapeSource").find(({ props }) => props.id === sourceId);
   return source ? JSON.parse(source.props.shape).features : [];
 }

@@ -20,7 +20,7 @@ export interface GdacsEvent extends FakeRecord {
   scale?: string;
 }
 
-export function createGdacsFeature(event: GdacsEvent): object {
+function createGdacsFeature(event: GdacsEvent): object {
   const { id, type = "FL", name = "Flood in the Marram basin", level = "Green" } = event;
   const time = formatWallClock(event.time ?? Date.now());
   return createFeature(createPoint(event), {

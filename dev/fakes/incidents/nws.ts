@@ -31,7 +31,7 @@ export interface NwsMessage extends Omit<FakeRecord, "lat" | "lon"> {
   counties?: string[];
 }
 
-export function createNwsFeature(message: NwsMessage): object {
+function createNwsFeature(message: NwsMessage): object {
   const { id, event = "Red Flag Warning", area = "Juniper Valley", vtec, ring } = message;
   const { zones = [SIMULATED_ZONE.key], counties = ["49035"], references = [] } = message;
   const sentAt = message.time ?? Date.now();

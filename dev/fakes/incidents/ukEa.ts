@@ -1,7 +1,7 @@
 import type { Position } from "geojson";
 
 import { LONDON_ZONE } from "../../../src/feeds/incidents/parsing/times";
-import { createFloodAreaUrl } from "../../../src/feeds/incidents/ukEa/floodAreaCentres";
+import { createFloodAreaUrl } from "../../../src/feeds/incidents/ukEa/floodAreaCenters";
 import { UK_EA_URL } from "../../../src/feeds/incidents/ukEa/ukEaSource";
 import { HOUR_MS } from "../../../src/models/time";
 import type { FakeProvider } from "../FakeProvider";

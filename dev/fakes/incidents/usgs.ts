@@ -10,7 +10,7 @@ export interface UsgsQuake extends FakeRecord {
   ids?: string[];
 }
 
-export function createUsgsFeature(quake: UsgsQuake): object {
+function createUsgsFeature(quake: UsgsQuake): object {
   const { id, lat, lon, magnitude = 3.1, place = "5 km N of Wattle Gully", ids = [id] } = quake;
   const time = quake.time ?? Date.now();
   const properties = {

@@ -56,7 +56,7 @@ function createCallOutProperties(record: VictorianRecord): object {
   };
 }
 
-export function createVicEmvFeature(record: VictorianRecord): object {
+function createVicEmvFeature(record: VictorianRecord): object {
   const { id, ring, location = "Wattle Gully" } = record;
   const time = new Date(record.time ?? Date.now()).toISOString();
   const geometry: Geometry = ring

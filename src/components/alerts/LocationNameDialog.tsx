@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 
-import { getLocationNameError, normalizeLocationName } from "../../lib/alerts/savedLocations";
+import { getLocationNameError } from "../../lib/alerts/savedLocations";
+import { collapseWhitespace } from "../../lib/text";
 import type { SavedLocation } from "../../models/settings";
 import Button from "../ui/Button";
 import Dialog from "../ui/Dialog";
@@ -36,7 +37,7 @@ export default function LocationNameDialog({
   const [text, setText] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [step, setStep] = useState<Step>("edit");
-  const name = normalizeLocationName(text);
+  const name = collapseWhitespace(text);
   const error = getLocationNameError(name, otherLocations);
 
   function handleSubmit(): void {

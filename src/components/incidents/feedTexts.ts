@@ -3,6 +3,7 @@ import { formatCount } from "../../lib/format/quantities";
 import { formatAge } from "../../lib/format/times";
 import { listReports } from "../../lib/incidents/earthquakes";
 import { getFeedState } from "../../lib/incidents/feedState";
+import { joinNames } from "../../lib/text";
 import type { FeedId, FeedStatus, Incident } from "../../models/incident";
 import type { Timestamp } from "../../models/time";
 import type { TextTone } from "../../theme/colors";
@@ -18,8 +19,7 @@ export interface FeedFacts {
 
 /** Returns "NSW RFS", "USGS and GDACS" or "NSW RFS, USGS and GDACS". */
 export function joinFeedNames(feedIds: readonly FeedId[]): string {
-  const names = feedIds.map((feedId) => INCIDENT_FEEDS[feedId].shortName);
-  return [names.slice(0, -1).join(", "), ...names.slice(-1)].filter(Boolean).join(" and ");
+  return joinNames(feedIds.map((feedId) => INCIDENT_FEEDS[feedId].shortName));
 }
 
 /** Credits every feed that reports `incident`. */

@@ -47,7 +47,7 @@ export async function mapRecords<T>(
   return { records, skippedCount };
 }
 
-export function fetchBody(httpClient: HttpClient, endpoint: Endpoint): Promise<string> {
+function fetchBody(httpClient: HttpClient, endpoint: Endpoint): Promise<string> {
   return httpClient.getText({ timeoutMs: REQUEST_TIMEOUT_MS, ...endpoint });
 }
 

@@ -1,7 +1,7 @@
 import Papa from "papaparse";
 import { z } from "zod";
 
-import { mapInBatches } from "../../lib/batches";
+import { mapInBatches, splitIntoChunks } from "../../lib/batches";
 import { classifyRecord } from "../../lib/orbit/catalog";
 import { createSpacecraft, ommSchema } from "../../lib/orbit/omm";
 import type { ElementGroup, Spacecraft } from "../../models/spacecraft";
@@ -53,13 +53,10 @@ async function readCsvInBatches(
   if (parseCsvRows(header, lines.slice(-1)).errors.length > 0) {
     throw new FeedError("invalid-body", `The last CSV row from ${url} is truncated`);
   }
-  const startIndexes = Array.from(
-    { length: Math.ceil(lines.length / CSV_BATCH_SIZE) },
-    (_, batchIndex) => batchIndex * CSV_BATCH_SIZE,
-  );
-  await mapInBatches(startIndexes, (startIndex) => {
-    const batch = lines.slice(startIndex, startIndex + CSV_BATCH_SIZE);
-    onRows(parseCsvRows(header, batch).data, (startIndex + batch.length) / lines.length);
+  let parsedLineCount = 0;
+  await mapInBatches(splitIntoChunks(lines, CSV_BATCH_SIZE), (chunk) => {
+    parsedLineCount += chunk.length;
+    onRows(parseCsvRows(header, chunk).data, parsedLineCount / lines.length);
   });
 }
 

@@ -1,6 +1,7 @@
 import type { CoverageCircle } from "../../models/aircraft";
 import { GLOBE_ZOOM_THRESHOLD } from "../../models/camera";
 import type { Coordinate, Viewport } from "../../models/geo";
+import { getViewRadiusKm } from "../geo/bounds";
 import { getDistanceKm, roundCoordinate } from "../geo/sphere";
 import { KM_PER_NAUTICAL_MILE } from "../units";
 
@@ -26,17 +27,6 @@ export function createCoveringCircle(center: Coordinate, radiusKm: number): Cove
     center: roundCoordinate(center, CENTER_STEP_DEG),
     radiusNm: roundUpRadius(radiusKm / KM_PER_NAUTICAL_MILE + CENTER_MARGIN_NM),
   };
-}
-
-/** Returns the distance from the centre of `viewport` to its farthest corner. */
-export function getViewRadiusKm({ center, bounds }: Viewport): number {
-  const [west, south, east, north] = bounds;
-  return Math.max(
-    getDistanceKm(center, { lat: south, lon: west }),
-    getDistanceKm(center, { lat: south, lon: east }),
-    getDistanceKm(center, { lat: north, lon: west }),
-    getDistanceKm(center, { lat: north, lon: east }),
-  );
 }
 
 export function isWiderThanCoverage(viewport: Viewport): boolean {

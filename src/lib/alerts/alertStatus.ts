@@ -2,6 +2,7 @@ import type { AlertChannel } from "../../models/notification";
 import type { PermissionStatus } from "../../models/permission";
 import { DAY_MS, HOUR_MS, type Timestamp } from "../../models/time";
 import { formatAge, formatDuration } from "../format/times";
+import { joinNames } from "../text";
 import { hasIntervalElapsed } from "../time";
 
 const MAX_CHECK_AGE_MS = HOUR_MS;
@@ -39,11 +40,6 @@ export interface AlertConditions {
   lastCheckAt: Timestamp | undefined;
   gapDurationMs: number | undefined;
   nowMs: Timestamp;
-}
-
-function joinNames(names: readonly string[]): string {
-  if (names.length <= 2) return names.join(" and ");
-  return `${names.slice(0, -1).join(", ")} and ${names[names.length - 1]}`;
 }
 
 function getNotificationProblem(conditions: AlertConditions): AlertProblem | undefined {

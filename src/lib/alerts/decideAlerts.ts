@@ -12,6 +12,7 @@ import type {
 import type { BoundingBox } from "../../models/geo";
 import { ALERT_RADIUS_KM, type FeedId, type Incident } from "../../models/incident";
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Timestamp } from "../../models/time";
+import { getPublishedAt } from "../incidents/ordering";
 import { listIncidentsWithin } from "../incidents/proximity";
 import { coversCoordinate } from "../incidents/regions";
 import { hasIntervalElapsed } from "../time";
@@ -144,7 +145,7 @@ function isIssuedDuringWait(
   incident: Incident,
   nowMs: Timestamp,
 ): boolean {
-  const issuedAt = incident.updatedAt ?? incident.startedAt;
+  const issuedAt = getPublishedAt(incident);
   if (issuedAt === undefined || getAlertChannel(incident) !== "serious") return false;
   return issuedAt > baseline.requestedAt && issuedAt <= nowMs;
 }

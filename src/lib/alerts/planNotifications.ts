@@ -1,9 +1,9 @@
-import { USER_LOCATION_ID, type Alert, type AlertMatch } from "../../models/alert";
+import { USER_LOCATION_ID, type Alert } from "../../models/alert";
 import type { FeedId } from "../../models/incident";
 import type { AlertChannel, NotificationTarget } from "../../models/notification";
 import type { UnitSystem } from "../../models/settings";
-import { getCompassPoint } from "../format/directions";
-import { formatCount, formatDistance, formatInteger } from "../format/quantities";
+import { describeProximity } from "../format/incidents";
+import { formatCount, formatInteger } from "../format/quantities";
 import type { AlertDecision } from "./decideAlerts";
 import { getAlertChannel } from "./levels";
 
@@ -30,15 +30,8 @@ interface PlanOptions {
   individualCount: number;
 }
 
-function describeMatch(match: AlertMatch, units: UnitSystem): string {
-  const { name } = match.location;
-  if (match.isInside) return `${name === undefined ? "You are" : `${name} is`} inside this area`;
-  const direction = getCompassPoint(match.bearingDeg).name;
-  return `${formatDistance(match.distanceKm, units)} ${direction} of ${name ?? "you"}`;
-}
-
 function describeMatches({ matches }: Alert, units: UnitSystem): string {
-  return matches.map((match) => describeMatch(match, units)).join(", ");
+  return matches.map((match) => describeProximity(match, units, match.location.name)).join(", ");
 }
 
 function planIndividual(alert: Alert, { units, feeds }: PlanOptions): PlannedNotification {

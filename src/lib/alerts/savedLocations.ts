@@ -1,10 +1,6 @@
 import type { SavedLocation } from "../../models/settings";
 
-export const MAX_LOCATION_NAME_LENGTH = 30;
-
-export function normalizeLocationName(text: string): string {
-  return text.trim().replace(/\s+/g, " ");
-}
+const MAX_LOCATION_NAME_LENGTH = 30;
 
 /** Returns why `name` cannot be used beside `otherLocations`, in words for the user. */
 export function getLocationNameError(

@@ -5,11 +5,17 @@ import type { IncidentProximity } from "../incidents/proximity";
 import { getCompassPoint } from "./directions";
 import { formatDistance, formatInteger } from "./quantities";
 
-/** Returns "3.0 km north-west of you" or "You are inside this area". */
-export function describeProximity(proximity: IncidentProximity, units: UnitSystem): string {
-  if (proximity.isInside) return "You are inside this area";
+/** Returns "3.0 km north-west of you" or "You are inside this area", or the same of `locationName`. */
+export function describeProximity(
+  proximity: IncidentProximity,
+  units: UnitSystem,
+  locationName?: string,
+): string {
+  if (proximity.isInside) {
+    return `${locationName === undefined ? "You are" : `${locationName} is`} inside this area`;
+  }
   const direction = getCompassPoint(proximity.bearingDeg).name;
-  return `${formatDistance(proximity.distanceKm, units)} ${direction} of you`;
+  return `${formatDistance(proximity.distanceKm, units)} ${direction} of ${locationName ?? "you"}`;
 }
 
 /** Returns "3.0 km NW" or "Inside area". */

@@ -1,6 +1,6 @@
 import type { Coordinate } from "../../models/geo";
 import type { UnitSystem } from "../../models/settings";
-import { KM_PER_MILE, KM_PER_NAUTICAL_MILE, METRES_PER_FOOT } from "../units";
+import { KM_PER_MILE, KM_PER_NAUTICAL_MILE, METERS_PER_FOOT } from "../units";
 
 export const MISSING_VALUE = "—";
 
@@ -29,7 +29,7 @@ export function formatAltitude(
   if (altitudeFt === undefined) return MISSING_VALUE;
   if (altitudeFt === "ground") return "On ground";
   return units === "metric"
-    ? `${formatInteger(altitudeFt * METRES_PER_FOOT)} m`
+    ? `${formatInteger(altitudeFt * METERS_PER_FOOT)} m`
     : `${formatInteger(altitudeFt)} ft`;
 }
 

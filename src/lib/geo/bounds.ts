@@ -1,5 +1,5 @@
-import type { BoundingBox, Coordinate } from "../../models/geo";
-import { KM_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from "./sphere";
+import { type BoundingBox, type Coordinate, type Viewport } from "../../models/geo";
+import { getDistanceKm, KM_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from "./sphere";
 
 export const WORLD_BOUNDS: BoundingBox = [-180, -90, 180, 90];
 
@@ -56,4 +56,20 @@ export function expandBounds(bounds: BoundingBox, marginKm: number): BoundingBox
 /** Returns a box that contains every point within `radiusKm` of the coordinate. */
 export function getBoundsAround({ lat, lon }: Coordinate, radiusKm: number): BoundingBox {
   return expandBounds([lon, lat, lon, lat], radiusKm);
+}
+
+export function getBoundsCenter(bounds: BoundingBox): Coordinate {
+  const lon = wrapLongitude(bounds[0] + getLongitudeSpanDeg(bounds) / 2);
+  return { lat: (bounds[1] + bounds[3]) / 2, lon };
+}
+
+/** Returns the distance from the centre of `viewport` to its farthest corner. */
+export function getViewRadiusKm({ center, bounds }: Viewport): number {
+  const [west, south, east, north] = bounds;
+  return Math.max(
+    getDistanceKm(center, { lat: south, lon: west }),
+    getDistanceKm(center, { lat: south, lon: east }),
+    getDistanceKm(center, { lat: north, lon: west }),
+    getDistanceKm(center, { lat: north, lon: east }),
+  );
 }

@@ -1,9 +1,9 @@
 import { GLOBE_ZOOM_THRESHOLD, type CameraTarget } from "../../models/camera";
 import type { Incident } from "../../models/incident";
-import { getLongitudeSpanDeg } from "../geo/bounds";
-import { RADIANS_PER_DEGREE, wrapLongitude } from "../geo/sphere";
+import { getBoundsCenter, getLongitudeSpanDeg } from "../geo/bounds";
+import { RADIANS_PER_DEGREE } from "../geo/sphere";
+import { getWorldSize } from "../mapLayers/projection";
 
-const WORLD_SIZE_AT_ZOOM_0 = 512;
 // The side, in points, of the square that a phone shows between the live strip and a sheet.
 const FRAME_SIZE = 200;
 const MIN_ZOOM = GLOBE_ZOOM_THRESHOLD + 0.5;
@@ -22,12 +22,12 @@ export function getIncidentCamera(incident: Incident): CameraTarget & { zoom: nu
     const zoom = REGIONAL_CATEGORIES.includes(incident.category) ? REGIONAL_ZOOM : MAX_ZOOM;
     return { center: { lat, lon }, zoom };
   }
-  const [west, south, , north] = bounds;
+  const [, south, , north] = bounds;
   const widthDeg = getLongitudeSpanDeg(bounds);
-  const center = { lat: (south + north) / 2, lon: wrapLongitude(west + widthDeg / 2) };
+  const center = getBoundsCenter(bounds);
   const mercatorHeightDeg = (north - south) / Math.cos(center.lat * RADIANS_PER_DEGREE);
   const worldFraction = Math.max(widthDeg, mercatorHeightDeg) / 360;
-  const zoom = Math.log2(FRAME_SIZE / (WORLD_SIZE_AT_ZOOM_0 * worldFraction));
+  const zoom = Math.log2(FRAME_SIZE / (getWorldSize(0) * worldFraction));
   return { center, zoom: Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom)) };
 }
 

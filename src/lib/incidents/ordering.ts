@@ -1,4 +1,4 @@
-import { getSeverityRank, isSerious, type Incident } from "../../models/incident";
+import { getSeverityRank, isSerious, SEVERITIES, type Incident } from "../../models/incident";
 import type { Timestamp } from "../../models/time";
 import type { NearbyIncident } from "./proximity";
 
@@ -12,6 +12,14 @@ export function getPublishedAt(incident: Incident): Timestamp | undefined {
 
 function getRank({ severity, isRoutine }: Incident): number {
   return isRoutine && !isSerious(severity) ? -1 : getSeverityRank(severity);
+}
+
+/** Returns `incidents` by descending severity alone, keeping the order within each level. */
+export function sortMostSevereFirst(incidents: readonly Incident[]): Incident[] {
+  // One pass per level is several times faster on Hermes than a comparison sort.
+  return [...SEVERITIES]
+    .reverse()
+    .flatMap((severity) => incidents.filter((incident) => incident.severity === severity));
 }
 
 /** Returns `incidents` by descending severity with routine ones last, then newest first. */

@@ -4,6 +4,7 @@ import { containsPoint, findNearestPoint } from "../geo/area";
 import {
   containsCoordinate,
   getBoundsAround,
+  getBoundsCenter,
   getLongitudeSpanDeg,
   intersectsBounds,
 } from "../geo/bounds";
@@ -86,8 +87,9 @@ function getMinDistanceKm(incident: Incident, origin: Coordinate): number {
   if (!bounds) return getDistanceKm(origin, incident);
   const halfWidthDeg = getLongitudeSpanDeg(bounds) / 2;
   const halfHeightDeg = (bounds[3] - bounds[1]) / 2;
-  const center = { lat: bounds[1] + halfHeightDeg, lon: bounds[0] + halfWidthDeg };
-  return getDistanceKm(origin, center) - (halfWidthDeg + halfHeightDeg) * KM_PER_DEGREE;
+  return (
+    getDistanceKm(origin, getBoundsCenter(bounds)) - (halfWidthDeg + halfHeightDeg) * KM_PER_DEGREE
+  );
 }
 
 /** Of several areas that contain `origin`, returns the most severe. */

@@ -3,9 +3,9 @@ import type { MultiPolygon, Position } from "geojson";
 import type { BoundingBox } from "../../models/geo";
 import type { Incident } from "../../models/incident";
 import { getLongitudeSpanDeg, intersectsBounds } from "../geo/bounds";
+import { sortMostSevereFirst } from "../incidents/ordering";
 import type { DrawRegion } from "./drawRegion";
 import { createFeature, createShape, type Shape } from "./features";
-import { sortMostSevereFirst } from "./incidentShapes";
 import { getWorldSize } from "./projection";
 
 /** An area narrower than this, in points, is hidden by its own marker. */

@@ -1,5 +1,6 @@
 import { GLOBE_ZOOM_THRESHOLD } from "../../models/camera";
-import { getSeverityRank, isSerious, SEVERITIES, type Incident } from "../../models/incident";
+import { getSeverityRank, isSerious, type Incident } from "../../models/incident";
+import { sortMostSevereFirst } from "../incidents/ordering";
 import { clusterMarkers } from "./clusters";
 import { cullMarkers, MAX_UNCULLED_COUNT, thinMarkers, type DrawRegion } from "./drawRegion";
 import {
@@ -26,13 +27,6 @@ export interface IncidentShapes {
   pinnedIncidents: Shape;
 }
 
-export function sortMostSevereFirst(incidents: readonly Incident[]): Incident[] {
-  // One pass per level is several times faster on Hermes than a comparison sort.
-  return [...SEVERITIES]
-    .reverse()
-    .flatMap((severity) => incidents.filter((incident) => incident.severity === severity));
-}
-
 function createMarker(incident: Incident, flags?: FeatureProperties): PointFeature {
   const properties = {
     incidentId: incident.id,
@@ -42,7 +36,7 @@ function createMarker(incident: Incident, flags?: FeatureProperties): PointFeatu
   return createPoint(incident, flags ? { ...properties, ...flags } : properties);
 }
 
-function formatCount(count: number): string {
+function formatClusterCount(count: number): string {
   return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
 }
 
@@ -85,7 +79,7 @@ export function buildIncidentShapes(
     clusterLabels: createShape(
       clusters
         .filter(({ count }) => count > 1)
-        .map(({ leader, count }) => createPoint(leader, { label: formatCount(count) })),
+        .map(({ leader, count }) => createPoint(leader, { label: formatClusterCount(count) })),
     ),
     pinnedIncidents: createShape(pinnedMarkers),
   };

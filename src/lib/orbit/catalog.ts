@@ -4,6 +4,7 @@ import type {
   Spacecraft,
   SpacecraftGroup,
 } from "../../models/spacecraft";
+import { collapseWhitespace } from "../text";
 import type { OmmRecord } from "./omm";
 import { propagateOrbit } from "./propagation";
 import { getLength } from "./vectors";
@@ -38,7 +39,7 @@ export function classifyRecord(
 ): Omit<CatalogEntry, "noradId"> | undefined {
   const stationNames = STATION_NAMES[omm.NORAD_CAT_ID];
   if (stationNames) return { ...stationNames, group: "station" };
-  const name = omm.OBJECT_NAME.trim().replace(/\s+/g, " ");
+  const name = collapseWhitespace(omm.OBJECT_NAME);
   if (MODULE_PATTERN.test(name)) return undefined;
   const group = SPACECRAFT_GROUP_BY_ELEMENT_GROUP[elementGroup];
   if (group !== "visiting") return { name, fullName: FULL_NAMES[omm.NORAD_CAT_ID], group };

@@ -4,7 +4,6 @@ import type { LookAngles } from "../../models/geo";
 import type { Pass, Spacecraft } from "../../models/spacecraft";
 import { DAY_MS, HOUR_MS, SECOND_MS, type Timestamp } from "../../models/time";
 import { RADIANS_PER_DEGREE } from "../geo/sphere";
-import { createSpacecraft, type OmmRecord } from "./omm";
 import { getApogeeRadiusKm, locateInSky, type Observer } from "./propagation";
 import { listSampleTimes } from "./sampling";
 import { assessVisibility } from "./visibility";
@@ -20,13 +19,6 @@ const PEAK_STEP_COUNT = 12;
 const PATH_STEP_COUNT = 48;
 const EARTH_ROTATION_RADIANS_PER_SECOND = 7.292115e-5;
 const SPEED_MARGIN = 1.02;
-
-export interface PassSummary extends Pick<
-  Pass,
-  "riseAt" | "peakAt" | "setAt" | "peakElevationDeg"
-> {
-  isVisible: boolean;
-}
 
 interface PassSearch {
   spacecraft: Spacecraft;
@@ -138,24 +130,6 @@ export function findPasses(
     riseAt = findCrossing(search, "rise", setAt + MIN_STEP_MS, endAt);
   }
   return passes;
-}
-
-/** Returns the passes of one OMM record within 48 h of `startAt`, as `findPasses` defines them. */
-export function summarizePasses(
-  omm: OmmRecord,
-  observer: Observer,
-  startAt: Timestamp,
-): PassSummary[] {
-  const spacecraft = createSpacecraft(omm, { name: omm.OBJECT_NAME, group: "bright" });
-  return findPasses(spacecraft, observer, startAt).map(
-    ({ riseAt, peakAt, setAt, peakElevationDeg, visibility }) => ({
-      riseAt,
-      peakAt,
-      setAt,
-      peakElevationDeg,
-      isVisible: visibility === "visible",
-    }),
-  );
 }
 
 /** Returns the path of `pass` across the observer's sky, from rise to set. */

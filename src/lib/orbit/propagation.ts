@@ -1,8 +1,9 @@
 import { eciToEcf, ecfToLookAngles, gstime, sgp4, type SatRec } from "satellite.js";
 
-import type { Coordinate, LookAngles } from "../../models/geo";
+import type { ElevatedCoordinate, LookAngles } from "../../models/geo";
 import type { Spacecraft, SpacecraftPosition } from "../../models/spacecraft";
 import { HOUR_MS, MINUTE_MS, SECOND_MS, type Timestamp } from "../../models/time";
+import { toGeodeticLocation } from "../geo/geodetic";
 import { RADIANS_PER_DEGREE } from "../geo/sphere";
 import { getJulianDate } from "./julianDate";
 import { convertToCoordinate, getLength, type Vector } from "./vectors";
@@ -13,10 +14,7 @@ const MIN_RADIUS_KM = EQUATORIAL_RADIUS_KM + 80;
 // Drag only lowers an orbit; the margin allows for periodic perturbations and orbit raising.
 const MAX_APOGEE_RATIO = 1.1;
 
-export interface Observer extends Coordinate {
-  /** Height above the ellipsoid; sea level by default. */
-  altitudeM?: number;
-}
+export type Observer = ElevatedCoordinate;
 
 export interface OrbitState {
   /** Earth-fixed. */
@@ -93,12 +91,10 @@ export function listPositions(
 
 /** Returns the geometric direction of `state` from `observer`, without refraction. */
 export function getSkyPosition(state: OrbitState, observer: Observer): SkyPosition {
-  const geodeticObserver = {
-    latitude: observer.lat * RADIANS_PER_DEGREE,
-    longitude: observer.lon * RADIANS_PER_DEGREE,
-    height: (observer.altitudeM ?? 0) / 1000,
-  };
-  const { azimuth, elevation, rangeSat } = ecfToLookAngles(geodeticObserver, state.positionKm);
+  const { azimuth, elevation, rangeSat } = ecfToLookAngles(
+    toGeodeticLocation(observer),
+    state.positionKm,
+  );
   return {
     azimuthDeg: azimuth / RADIANS_PER_DEGREE,
     elevationDeg: elevation / RADIANS_PER_DEGREE,

@@ -1,8 +1,8 @@
 import type { Viewport } from "../../models/geo";
 import type { StarlinkMarker } from "../../models/spacecraft";
 import type { Timestamp } from "../../models/time";
-import { getLongitudeSpanDeg } from "../geo/bounds";
-import { EARTH_RADIUS_KM, getDistanceKm } from "../geo/sphere";
+import { getLongitudeSpanDeg, getViewRadiusKm } from "../geo/bounds";
+import { EARTH_RADIUS_KM } from "../geo/sphere";
 import { interpolateSegment, type Segment } from "./keyframes";
 import { convertToCoordinate, convertToUnitVector, type Vector } from "./vectors";
 
@@ -27,17 +27,12 @@ interface Cluster {
   count: number;
 }
 
-function getViewCap({ center, bounds, zoom }: Viewport): SphericalCap | undefined {
+function getViewCap(viewport: Viewport): SphericalCap | undefined {
+  const { center, bounds, zoom } = viewport;
   if (zoom < WHOLE_GLOBE_MAX_ZOOM) return undefined;
-  const [west, south, east, north] = bounds;
-  const cornerDistancesKm = [south, north].flatMap((lat) =>
-    [west, east].map((lon) => getDistanceKm(center, { lat, lon })),
-  );
   // The corners of a box that surrounds a pole are not its farthest points.
   const minCosine =
-    getLongitudeSpanDeg(bounds) > 180
-      ? 0
-      : Math.cos(Math.max(...cornerDistancesKm) / EARTH_RADIUS_KM);
+    getLongitudeSpanDeg(bounds) > 180 ? 0 : Math.cos(getViewRadiusKm(viewport) / EARTH_RADIUS_KM);
   return { center: convertToUnitVector(center), minCosine };
 }
 

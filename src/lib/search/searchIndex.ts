@@ -1,3 +1,4 @@
+import { splitIntoChunks } from "../batches";
 import { yieldToEventLoop } from "../time";
 import { getSearchFields, type SearchResult } from "./searchResults";
 import { tokenizeText } from "./tokenize";
@@ -48,9 +49,9 @@ export function createIndexer<TRecord>(
 
 async function buildIndex(results: SearchResult[]): Promise<SearchIndex> {
   const entries: SearchEntry[] = [];
-  for (let offset = 0; offset < results.length; offset += BATCH_SIZE) {
+  for (const chunk of splitIntoChunks(results, BATCH_SIZE)) {
     await yieldToEventLoop();
-    entries.push(...results.slice(offset, offset + BATCH_SIZE).map(createSearchEntry));
+    entries.push(...chunk.map(createSearchEntry));
   }
   return entries;
 }

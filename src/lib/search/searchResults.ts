@@ -1,7 +1,8 @@
 import type { Aircraft } from "../../models/aircraft";
-import { SEVERITIES, type Incident } from "../../models/incident";
+import type { Incident } from "../../models/incident";
 import type { CatalogEntry } from "../../models/spacecraft";
 import { getAircraftName } from "../aircraft/names";
+import { sortMostSevereFirst } from "../incidents/ordering";
 import { getTypeName } from "../sky/aircraftDetails";
 
 export const SEARCH_KINDS = ["aircraft", "incident", "spacecraft"] as const;
@@ -18,8 +19,6 @@ export interface SearchFields {
   identifiers: (string | undefined)[];
   labels: (string | undefined)[];
 }
-
-const DESCENDING_SEVERITIES = [...SEVERITIES].reverse();
 
 export function getSearchFields(result: SearchResult): SearchFields {
   switch (result.kind) {
@@ -66,9 +65,7 @@ export function listAircraftResults(aircraftList: readonly Aircraft[]): SearchRe
 
 /** Orders by severity, highest first. */
 export function listIncidentResults(incidents: readonly Incident[]): SearchResult[] {
-  return DESCENDING_SEVERITIES.flatMap((severity) =>
-    incidents.filter((incident) => incident.severity === severity),
-  ).map((incident) => ({ kind: "incident", incident }));
+  return sortMostSevereFirst(incidents).map((incident) => ({ kind: "incident", incident }));
 }
 
 export function listSpacecraftResults(catalog: readonly CatalogEntry[]): SearchResult[] {

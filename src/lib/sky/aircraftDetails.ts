@@ -4,7 +4,7 @@ import { getSquawkMeaning } from "../aircraft/squawks";
 import { getCompassPoint } from "../format/directions";
 import { formatInteger, MISSING_VALUE } from "../format/quantities";
 import { normalizeBearing } from "../geo/sphere";
-import { METRES_PER_FOOT } from "../units";
+import { METERS_PER_FOOT } from "../units";
 import { isAirborne } from "./overhead";
 
 // Transponders report the rate in steps of 64 ft/min, and level flight varies by a few steps.
@@ -23,7 +23,7 @@ export function getVerticalTrend(aircraft: Aircraft): VerticalTrend | undefined 
 /** Returns "+1,200 ft/min" or "−366 m/min". */
 export function formatVerticalRate(verticalRateFpm: number | undefined, units: UnitSystem): string {
   if (verticalRateFpm === undefined) return MISSING_VALUE;
-  const rate = Math.round(verticalRateFpm * (units === "metric" ? METRES_PER_FOOT : 1));
+  const rate = Math.round(verticalRateFpm * (units === "metric" ? METERS_PER_FOOT : 1));
   return `${rate > 0 ? "+" : ""}${formatInteger(rate)} ${units === "metric" ? "m" : "ft"}/min`;
 }
 

@@ -1,22 +1,12 @@
-import { ecfToLookAngles, geodeticToEcf, type GeodeticLocation } from "satellite.js";
+import { ecfToLookAngles, geodeticToEcf } from "satellite.js";
 
 import type { Aircraft } from "../../models/aircraft";
-import type { Coordinate, LookAngles, UserPosition } from "../../models/geo";
+import type { ElevatedCoordinate, LookAngles } from "../../models/geo";
 import type { Timestamp } from "../../models/time";
 import { extrapolatePosition } from "../aircraft/motion";
+import { toGeodeticLocation } from "../geo/geodetic";
 import { normalizeBearing, RADIANS_PER_DEGREE } from "../geo/sphere";
-import { METRES_PER_FOOT } from "../units";
-
-/** A point without `altitudeM` is at sea level. */
-export type ElevatedCoordinate = Coordinate & Pick<UserPosition, "altitudeM">;
-
-function toGeodeticLocation({ lat, lon, altitudeM = 0 }: ElevatedCoordinate): GeodeticLocation {
-  return {
-    latitude: lat * RADIANS_PER_DEGREE,
-    longitude: lon * RADIANS_PER_DEGREE,
-    height: altitudeM / 1_000,
-  };
-}
+import { METERS_PER_FOOT } from "../units";
 
 /** Returns the direction from `observer` to `target` on the WGS 84 ellipsoid, without refraction. */
 export function getLookAngles(
@@ -43,6 +33,6 @@ export function getAircraftLookAngles(
   nowMs: Timestamp,
 ): LookAngles | undefined {
   if (typeof aircraft.altitudeFt !== "number") return undefined;
-  const altitudeM = aircraft.altitudeFt * METRES_PER_FOOT;
+  const altitudeM = aircraft.altitudeFt * METERS_PER_FOOT;
   return getLookAngles(observer, { ...extrapolatePosition(aircraft, nowMs), altitudeM });
 }

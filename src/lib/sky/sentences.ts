@@ -1,5 +1,5 @@
 import type { Aircraft } from "../../models/aircraft";
-import type { Coordinate, LookAngles } from "../../models/geo";
+import { type Coordinate, type ElevatedCoordinate, type LookAngles } from "../../models/geo";
 import type { UnitSystem } from "../../models/settings";
 import { MINUTE_MS, SECOND_MS, type Timestamp } from "../../models/time";
 import { extrapolatePosition } from "../aircraft/motion";
@@ -7,7 +7,7 @@ import { getCompassPoint } from "../format/directions";
 import { formatDistance, formatInteger } from "../format/quantities";
 import { getBearingDeg, getDistanceKm } from "../geo/sphere";
 import { predictClosestApproach } from "./closestApproach";
-import { getAircraftLookAngles, type ElevatedCoordinate } from "./lookAngles";
+import { getAircraftLookAngles } from "./lookAngles";
 import { isAirborne, type OverheadRow } from "./overhead";
 
 // Longer than the 30 s between polls while a provider limits the request rate.

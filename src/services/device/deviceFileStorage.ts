@@ -26,10 +26,4 @@ export const deviceFileStorage: KeyValueStorage = {
       temporaryFile.write(value);
       await temporaryFile.move(getFile(key, "json"), { overwrite: true });
     }),
-
-  removeItem: (key) =>
-    enqueue(async () => {
-      const file = getFile(key, "json");
-      if (file.exists) file.delete();
-    }),
 };

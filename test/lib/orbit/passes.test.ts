@@ -1,7 +1,8 @@
 import fc from "fast-check";
 
+import { summarizePasses } from "../../../dev/inspect/summarizePasses";
 import { SIMULATED_USER } from "../../../dev/scenarios";
-import { findPasses, summarizePasses } from "../../../src/lib/orbit/passes";
+import { findPasses } from "../../../src/lib/orbit/passes";
 import { locateInSky } from "../../../src/lib/orbit/propagation";
 import { listSampleTimes } from "../../../src/lib/orbit/sampling";
 import { DAY_MS, HOUR_MS, SECOND_MS } from "../../../src/models/time";

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
-import { collapseWhitespace, normalizeParagraphs } from "./text";
+import { collapseWhitespace } from "../../../lib/text";
+import { normalizeParagraphs } from "./text";
 
 // An optional field of the wrong type reads as absent, so that it cannot hide a warning.
 const anyValueSchema = z.unknown().optional();

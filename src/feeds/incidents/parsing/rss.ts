@@ -1,18 +1,12 @@
 import { Parser } from "htmlparser2";
 
-import { mapInBatches } from "../../../lib/batches";
+import { mapInBatches, splitIntoChunks } from "../../../lib/batches";
 import { FeedError } from "../../FeedError";
 
 /** The text of an item's child elements by local name; an element can repeat. */
 export type RssItem = Record<string, string[]>;
 
 const CHUNK_LENGTH = 4_096;
-
-function splitIntoChunks(text: string): string[] {
-  return Array.from({ length: Math.ceil(text.length / CHUNK_LENGTH) }, (_, index) =>
-    text.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH),
-  );
-}
 
 /** Returns the items of `body`. Throws unless it holds a complete `rss > channel` element. */
 export async function parseRssItems(body: string, url: string): Promise<RssItem[]> {
@@ -45,7 +39,7 @@ export async function parseRssItems(body: string, url: string): Promise<RssItem[
     },
     { xmlMode: true },
   );
-  await mapInBatches(splitIntoChunks(body), (chunk) => parser.write(chunk));
+  await mapInBatches(splitIntoChunks(body, CHUNK_LENGTH), (chunk) => parser.write(chunk));
   parser.end();
 
   if (!isChannelComplete) {

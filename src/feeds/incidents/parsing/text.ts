@@ -1,11 +1,9 @@
+import { collapseWhitespace } from "../../../lib/text";
+
 /** Abbreviations that stay in upper case when a place name is converted to title case. */
 const ACRONYM_PATTERN = /^(ACT|NSW|QLD|VIC|WA|SA|NT|NP|SF|NR|HR|MVA|LPG|LGA|[NS][EW])$/;
 const LOWER_CASE_WORD_PATTERN =
   /^(AND|OF|IN|TO|FOR|AT|NEAR|BETWEEN|INCLUDING|SURROUNDING|AREAS|PARTS)$/;
-
-export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, " ").trim();
-}
 
 /** Returns `text` with LF line ends, trimmed lines and at most one blank line in a row. */
 export function normalizeParagraphs(text: string): string {

@@ -21,7 +21,7 @@ function findSunday(wallClockMs: number, monthIndex: number, day: number): numbe
   return date.getTime() + ((7 - date.getUTCDay()) % 7) * DAY_MS;
 }
 
-export const UTC_ZONE: TimeZone = (wallClockMs) => wallClockMs;
+const UTC_ZONE: TimeZone = (wallClockMs) => wallClockMs;
 export const BRISBANE_ZONE: TimeZone = (wallClockMs) => wallClockMs - 10 * HOUR_MS;
 export const PERTH_ZONE: TimeZone = (wallClockMs) => wallClockMs - 8 * HOUR_MS;
 

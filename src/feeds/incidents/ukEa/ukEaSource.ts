@@ -29,11 +29,11 @@ import { joinText } from "../parsing/text";
 import { LONDON_ZONE, parseTime } from "../parsing/times";
 import { fetchJson, mapRecords } from "../records";
 import {
-  createFloodAreaCentres,
+  createFloodAreaCenters,
   createFloodAreaUrl,
   itemsBodySchema,
   UK_EA_BASE_URL,
-} from "./floodAreaCentres";
+} from "./floodAreaCenters";
 
 export const UK_EA_URL = `${UK_EA_BASE_URL}/floods`;
 
@@ -115,7 +115,7 @@ function listNearbyCodes(incidents: Incident[], { watchedLocations }: IncidentQu
 
 export function createUkEaSource(dependencies: FeedDependencies): IncidentSource {
   const { httpClient, fileStorage } = dependencies;
-  const centres = createFloodAreaCentres(dependencies);
+  const centers = createFloodAreaCenters(dependencies);
   const outlines = createOutlineCache({
     storage: fileStorage,
     storageKey: "uk-ea.outlines",
@@ -135,18 +135,18 @@ export function createUkEaSource(dependencies: FeedDependencies): IncidentSource
   async function load(query: IncidentQuery): Promise<FeedPartResult> {
     const { items } = await fetchJson(httpClient, { url: UK_EA_URL }, itemsBodySchema);
     const { records: warnings, skippedCount } = await mapRecords(items, mapWarning, UK_EA_URL);
-    const centreErrors = await centres.load(warnings.map(({ areaCode }) => areaCode));
+    const centerErrors = await centers.load(warnings.map(({ areaCode }) => areaCode));
     const incidents: Incident[] = [];
     const unresolvedIds: string[] = [];
     await mapInBatches(warnings, ({ areaCode, draft }) => {
-      const point = centres.get(areaCode);
+      const point = centers.get(areaCode);
       if (point) incidents.push(buildIncident("uk-ea", { ...draft, point }, query.nowMs));
       else unresolvedIds.push(`uk-ea:${draft.sourceId}`);
     });
     // A failed outline leaves the warning at its centre, so the list is still complete.
     await outlines.load(listNearbyCodes(incidents, query));
     const records = await mapInBatches(incidents, addCachedOutline);
-    const partialErrors = unresolvedIds.length > 0 ? centreErrors : [];
+    const partialErrors = unresolvedIds.length > 0 ? centerErrors : [];
     return { records, skippedCount, unresolvedIds, partialErrors };
   }
 

@@ -29,7 +29,7 @@ const areaSchema = z.object({
 const entrySchema = z.tuple([z.string(), z.number(), z.number()]);
 type Entry = [code: string, lat: number, lon: number];
 
-export interface FloodAreaCentres {
+export interface FloodAreaCenters {
   /** Reads the stored centres, then fetches the unknown ones of `codes`. Resolves with the errors. */
   load(codes: readonly string[]): Promise<unknown[]>;
   get(code: string): Coordinate | undefined;
@@ -41,12 +41,12 @@ export function createFloodAreaUrl(code: string): string {
 
 function mapArea(record: unknown): Entry {
   const { notation, lat, long } = areaSchema.parse(record);
-  const centre = readCoordinate(lat, long);
-  if (!centre) throw new Error(`Flood area "${notation}" has no valid lat and long`);
-  return [notation, centre.lat, centre.lon];
+  const center = readCoordinate(lat, long);
+  if (!center) throw new Error(`Flood area "${notation}" has no valid lat and long`);
+  return [notation, center.lat, center.lon];
 }
 
-export function createFloodAreaCentres(dependencies: FeedDependencies): FloodAreaCentres {
+export function createFloodAreaCenters(dependencies: FeedDependencies): FloodAreaCenters {
   const file = createStoredValue({
     storage: dependencies.fileStorage,
     key: "uk-ea.centres",
@@ -65,7 +65,7 @@ export function createFloodAreaCentres(dependencies: FeedDependencies): FloodAre
     addEntries((await mapRecords(items, mapArea, endpoint.url)).records);
   }
 
-  function fetchCentres(codes: readonly string[]): Promise<unknown[]> {
+  function fetchCenters(codes: readonly string[]): Promise<unknown[]> {
     if (codes.length <= MAX_SINGLE_LOOKUP_COUNT) {
       return runLookups(codes.map(createFloodAreaUrl), (url) =>
         fetchAreas({ url, timeoutMs: LOOKUP_TIMEOUT_MS }),
@@ -79,7 +79,7 @@ export function createFloodAreaCentres(dependencies: FeedDependencies): FloodAre
     async load(codes) {
       await (initialRead ??= file.read().then(addEntries));
       const entryCount = entries.size;
-      const errors = await fetchCentres(codes.filter((code) => !entries.has(code)));
+      const errors = await fetchCenters(codes.filter((code) => !entries.has(code)));
       if (entries.size > entryCount)
         await file.write([...entries.values()].slice(-MAX_ENTRY_COUNT));
       return errors;
