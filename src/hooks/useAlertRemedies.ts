@@ -1,24 +1,20 @@
 import { reportFailure } from "../components/ui/toast";
 import type { AlertRemedy } from "../lib/alerts/alertStatus";
+import type { UserAction } from "../models/action";
 import { useLocationAction } from "./useLocationAction";
 import { useRuntime } from "./useRuntime";
 import { useStore } from "./useStore";
 
-export interface RemedyAction {
-  label: string;
-  onPress: () => void;
-}
-
 const FAILURE_MESSAGE = "That didn't work. Use your phone's settings.";
 
 /** Returns each remedy's action: the system prompt while it can be shown, else system settings. */
-export function useAlertRemedies(): Record<AlertRemedy, RemedyAction> {
+export function useAlertRemedies(): Record<AlertRemedy, UserAction> {
   const { alerts, location, services } = useRuntime();
   const locationAction = useLocationAction();
   const notificationPermission = useStore("alerts", (state) => state.notificationPermission);
   const { permission, backgroundPermission } = useStore("location", (state) => state);
 
-  function createAction(label: string, run: () => Promise<unknown>): RemedyAction {
+  function createAction(label: string, run: () => Promise<unknown>): UserAction {
     return { label, onPress: () => reportFailure(run(), FAILURE_MESSAGE) };
   }
 

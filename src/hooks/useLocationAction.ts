@@ -1,14 +1,10 @@
 import { reportFailure } from "../components/ui/toast";
+import type { UserAction } from "../models/action";
 import { useRuntime } from "./useRuntime";
 import { useStore } from "./useStore";
 
-interface LocationAction {
-  label: string;
-  onPress: () => void;
-}
-
 /** Returns the action that can provide a position: the system prompt, or system settings. */
-export function useLocationAction(): LocationAction {
+export function useLocationAction(): UserAction {
   const { location, services } = useRuntime();
   const canPrompt = useStore("location", (state) => state.permission === "undetermined");
   return {

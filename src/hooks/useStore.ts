@@ -1,5 +1,6 @@
 import { createContext, useContext, useSyncExternalStore } from "react";
 
+import { roundDownTime } from "../lib/time";
 import type { Settings } from "../models/settings";
 import type { Timestamp } from "../models/time";
 import type { StoreStates } from "../stores/stores";
@@ -33,5 +34,5 @@ export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] 
 
 /** Returns the current time rounded down to `resolutionMs`, re-rendering at that interval. */
 export function useNow(resolutionMs: number): Timestamp {
-  return useStore("clock", ({ nowMs }) => nowMs - (nowMs % resolutionMs));
+  return useStore("clock", ({ nowMs }) => roundDownTime(nowMs, resolutionMs));
 }

@@ -3,6 +3,7 @@ import { useMemo } from "react";
 import { findPasses, PASS_WINDOW_MS } from "../lib/orbit/passes";
 import type { Observer } from "../lib/orbit/propagation";
 import { REMINDER_LEAD_MS } from "../lib/orbit/reminders";
+import { roundDownTime } from "../lib/time";
 import type { Pass, Spacecraft } from "../models/spacecraft";
 import { HOUR_MS, MINUTE_MS, type Timestamp } from "../models/time";
 import { useNow, useStore } from "./useStore";
@@ -47,7 +48,7 @@ export function useUpcomingPasses(
 
   const nowMs = useStore("clock", (clock) =>
     Math.max(
-      clock.nowMs - (clock.nowMs % MINUTE_MS),
+      roundDownTime(clock.nowMs, MINUTE_MS),
       ...eventTimes.filter((eventAt) => eventAt <= clock.nowMs),
     ),
   );

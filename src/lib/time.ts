@@ -12,6 +12,10 @@ export function hasIntervalElapsed(
   return lastAt === undefined || Math.abs(nowMs - lastAt) >= intervalMs;
 }
 
+export function roundDownTime(timestamp: Timestamp, resolutionMs: number): Timestamp {
+  return timestamp - (timestamp % resolutionMs);
+}
+
 export function waitForDelay(delayMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, delayMs));
 }

@@ -1,9 +1,11 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 
+import type { IncidentScope } from "../hooks/useIncidentScope";
+
 export type TabParamList = {
   Map: undefined;
   Overhead: undefined;
-  Incidents: { scope?: "near-me" | "in-view" | "worldwide" } | undefined;
+  Incidents: { scope?: IncidentScope } | undefined;
   Space: undefined;
   Settings: undefined;
 };

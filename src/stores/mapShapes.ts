@@ -20,6 +20,7 @@ import { EMPTY_SHAPE } from "../lib/mapLayers/features";
 import { buildIncidentShapes } from "../lib/mapLayers/incidentShapes";
 import { MAX_NIGHT_ZOOM } from "../lib/mapLayers/layers/spacecraftLayers";
 import { buildSavedLocationShape, buildUserShape } from "../lib/mapLayers/locationShapes";
+import { reuseShape } from "../lib/mapLayers/reuseShape";
 import { SOURCE_IDS, type MapShapes } from "../lib/mapLayers/sources";
 import {
   buildGroundTrackShape,
@@ -27,7 +28,9 @@ import {
   buildStarlinkShape,
 } from "../lib/mapLayers/spacecraftShapes";
 import { getSubsolarPoint } from "../lib/orbit/sun";
+import { roundDownTime } from "../lib/time";
 import type { TrailPoint } from "../models/aircraft";
+import type { Incident } from "../models/incident";
 import { MINUTE_MS, type Timestamp } from "../models/time";
 import type { Unsubscribe } from "../services/Unsubscribe";
 import { getSelectedHex, getSelectedNoradId } from "./selectionStore";
@@ -58,8 +61,7 @@ export function createMapShapeSource(stores: Stores): MapShapeSource {
     buildAircraftShapes: memoizeOne(buildAircraftShapes),
     buildSelectedTrail: memoizeOne(buildSelectedTrail),
     buildCoverageShape: memoizeOne(buildCoverageShape),
-    buildIncidentShapes: memoizeOne(buildIncidentShapes),
-    buildAreaShape: memoizeOne(buildAreaShape),
+    reviseIncidentShapes: memoizeOne(reviseIncidentShapes),
     buildSpacecraftShapes: memoizeOne(buildSpacecraftShapes),
     buildStarlinkShape: memoizeOne(buildStarlinkShape),
     buildGroundTrackShape: memoizeOne(buildGroundTrackShape),
@@ -85,13 +87,27 @@ export function createMapShapeSource(stores: Stores): MapShapeSource {
     };
   }
 
+  /** All feeds share one list, so most changes to it leave most of these sources as they are. */
+  function reviseIncidentShapes(
+    incidents: readonly Incident[],
+    region: DrawRegion,
+    selectedIncident: Incident | undefined,
+  ): Partial<MapShapes> {
+    const previous = shapes.getState();
+    const markers = buildIncidentShapes(incidents, region, selectedIncident);
+    return {
+      incidentAreas: reuseShape(previous.incidentAreas, buildAreaShape(incidents, region)),
+      incidentDots: reuseShape(previous.incidentDots, markers.incidentDots),
+      incidents: reuseShape(previous.incidents, markers.incidents),
+      clusterLabels: reuseShape(previous.clusterLabels, markers.clusterLabels),
+      pinnedIncidents: reuseShape(previous.pinnedIncidents, markers.pinnedIncidents),
+    };
+  }
+
   function getIncidentShapes(region: DrawRegion): Partial<MapShapes> {
     const { visibleIncidents, selectedIncident: selected } = stores.incidents.getState();
     const selectedIncident = selected?.isNoLongerListed ? undefined : selected?.incident;
-    return {
-      ...memoized.buildIncidentShapes(visibleIncidents, region, selectedIncident),
-      incidentAreas: memoized.buildAreaShape(visibleIncidents, region),
-    };
+    return memoized.reviseIncidentShapes(visibleIncidents, region, selectedIncident);
   }
 
   function getSpaceShapes(region: DrawRegion): Partial<MapShapes> {
@@ -103,7 +119,9 @@ export function createMapShapeSource(stores: Stores): MapShapeSource {
       ...memoized.buildSpacecraftShapes(positions, selectedId),
       starlink: memoized.buildStarlinkShape(starlinkMarkers),
       groundTracks: memoized.buildGroundTrackShape(groundTracks),
-      night: isNightShown ? memoized.buildNightShapeAt(nowMs - (nowMs % MINUTE_MS)) : EMPTY_SHAPE,
+      night: isNightShown
+        ? memoized.buildNightShapeAt(roundDownTime(nowMs, MINUTE_MS))
+        : EMPTY_SHAPE,
     };
   }
 

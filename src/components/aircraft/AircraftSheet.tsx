@@ -1,11 +1,9 @@
 import Compass from "lucide-react-native/icons/compass";
 import Gauge from "lucide-react-native/icons/gauge";
-import LocateOff from "lucide-react-native/icons/locate-off";
 import MoveVertical from "lucide-react-native/icons/move-vertical";
 import RadioTower from "lucide-react-native/icons/radio-tower";
 import type { ReactElement } from "react";
 
-import { useLocationAction } from "../../hooks/useLocationAction";
 import { useSetting, useStore } from "../../hooks/useStore";
 import { useTrackedAircraft } from "../../hooks/useTrackedAircraft";
 import { getAircraftName } from "../../lib/aircraft/names";
@@ -21,6 +19,7 @@ import type { UnitSystem } from "../../models/settings";
 import { PALETTE } from "../../theme/colors";
 import Badge from "../ui/Badge";
 import DetailSheet from "../ui/DetailSheet";
+import LocationRequiredNotice from "../ui/LocationRequiredNotice";
 import Notice from "../ui/Notice";
 import Section from "../ui/Section";
 import StatTiles, { type Stat } from "../ui/StatTiles";
@@ -57,7 +56,6 @@ export default function AircraftSheet({ hex }: AircraftSheetProps): ReactElement
   const { aircraft, isSignalLost } = useTrackedAircraft(hex);
   const position = useStore("location", (state) => state.position);
   const units = useSetting("units");
-  const locationAction = useLocationAction();
 
   if (!aircraft) {
     return (
@@ -92,13 +90,7 @@ export default function AircraftSheet({ hex }: AircraftSheetProps): ReactElement
     >
       <AircraftNotice aircraft={aircraft} isSignalLost={isSignalLost} />
       <StatTiles stats={listStats(aircraft, units)} />
-      {!position && (
-        <Notice
-          icon={LocateOff}
-          text="Skyvane needs your location to tell you where to look."
-          action={locationAction}
-        />
-      )}
+      {!position && <LocationRequiredNotice purpose="tell you where to look" />}
       <Section title="Altitude since first seen">
         <AltitudeGraph />
       </Section>

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Radar from "lucide-react-native/icons/radar";
@@ -8,6 +7,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useLiveStatus } from "../../hooks/useLiveStatus";
+import { useOpenMapAction } from "../../hooks/useOpenMapAction";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useStore } from "../../hooks/useStore";
 import { formatRadius, OVERHEAD_RADII_KM } from "../../lib/sky/radius";
@@ -18,15 +18,11 @@ import SkeletonList from "../ui/SkeletonList";
 /** Explains a list without rows. It reports an empty sky only while the data is live. */
 export default function OverheadEmptyState(): ReactElement {
   const { aircraft } = useRuntime();
-  const navigation = useNavigation();
+  const mapAction = useOpenMapAction();
   const status = useLiveStatus();
   const { settings, setLayer, updateSettings } = useStore("settings", (state) => state);
   const { layers, overheadRadiusKm, units } = settings;
   const radius = formatRadius(overheadRadiusKm, units);
-  const mapAction = {
-    label: "Open the map",
-    onPress: () => navigation.navigate("Tabs", { screen: "Map" }),
-  };
 
   if (!layers.aircraft) {
     return (

@@ -2,8 +2,8 @@ import type { LucideIcon } from "lucide-react-native";
 import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
 
-import type { RemedyAction } from "../../hooks/useAlertRemedies";
 import { useTheme } from "../../hooks/useTheme";
+import type { UserAction } from "../../models/action";
 import LinkRow from "../ui/LinkRow";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
@@ -13,7 +13,7 @@ interface StatusRowProps {
   title: string;
   subtitle: string;
   /** Present when the user must act; the row is then a button. */
-  remedy: RemedyAction | undefined;
+  remedy: UserAction | undefined;
 }
 
 export default function StatusRow({ remedy, ...rowProps }: StatusRowProps): ReactElement {

@@ -1,10 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import type { ReactElement } from "react";
 
 import { useFeedProblems } from "../../hooks/useFeedProblems";
 import { useIncidentRetry } from "../../hooks/useIncidentRetry";
 import type { ScopeContent } from "../../hooks/useIncidentScope";
+import { useOpenMapAction } from "../../hooks/useOpenMapAction";
 import { useStore } from "../../hooks/useStore";
 import EmptyState from "../ui/EmptyState";
 import Notice from "../ui/Notice";
@@ -26,7 +26,7 @@ interface CoverageStatusProps {
 
 /** Says how far the list can be trusted: notices above its cards, or the state of an empty list. */
 export default function CoverageStatus({ content, areaText }: CoverageStatusProps): ReactElement {
-  const navigation = useNavigation();
+  const mapAction = useOpenMapAction();
   const setLayer = useStore("settings", (state) => state.setLayer);
   const { isRetrying, retry } = useIncidentRetry();
   const problems = useFeedProblems(content.feedIds);
@@ -38,10 +38,7 @@ export default function CoverageStatus({ content, areaText }: CoverageStatusProp
   const actions = {
     retry: { label: isRetrying ? "Checking…" : "Try again", onPress: retry },
     "show-feeds": { label: "Switch on", onPress: showHiddenFeeds },
-    "open-map": {
-      label: "Open the map",
-      onPress: () => navigation.navigate("Tabs", { screen: "Map" }),
-    },
+    "open-map": mapAction,
   };
 
   function renderNotice({ icon, tone, title, message, action }: CoverageMessage): ReactElement {

@@ -1,8 +1,6 @@
 import Archive from "lucide-react-native/icons/archive";
-import LocateOff from "lucide-react-native/icons/locate-off";
 import { useMemo, type ReactElement } from "react";
 
-import { useLocationAction } from "../../hooks/useLocationAction";
 import { useSetting, useStore } from "../../hooks/useStore";
 import { useTheme } from "../../hooks/useTheme";
 import { describeProximity, getNotableStatus } from "../../lib/format/incidents";
@@ -11,7 +9,7 @@ import { getIncidentProximity } from "../../lib/incidents/proximity";
 import { isSerious, type Incident } from "../../models/incident";
 import Badge from "../ui/Badge";
 import DetailSheet from "../ui/DetailSheet";
-import Notice from "../ui/Notice";
+import LocationRequiredNotice from "../ui/LocationRequiredNotice";
 import { CATEGORY_ICONS, CATEGORY_LABELS } from "./categoryIcons";
 import { joinSourceNames } from "./feedTexts";
 import IncidentActions from "./IncidentActions";
@@ -28,7 +26,6 @@ export default function IncidentSheet({ incidentId }: IncidentSheetProps): React
   const selected = useStore("incidents", (state) => state.selectedIncident);
   const position = useStore("location", (state) => state.position);
   const units = useSetting("units");
-  const locationAction = useLocationAction();
   const proximity = useMemo(
     () => selected && position && getIncidentProximity(selected.incident, position),
     [selected, position],
@@ -58,13 +55,7 @@ export default function IncidentSheet({ incidentId }: IncidentSheetProps): React
       actions={<IncidentActions incident={incident} />}
     >
       <IncidentNotices feedId={incident.feedId} isNoLongerListed={isNoLongerListed} />
-      {!position && (
-        <Notice
-          icon={LocateOff}
-          text="Skyvane needs your location to show how far away this is."
-          action={locationAction}
-        />
-      )}
+      {!position && <LocationRequiredNotice purpose="show how far away this is" />}
       <IncidentDetails incident={incident} />
     </DetailSheet>
   );

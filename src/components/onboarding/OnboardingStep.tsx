@@ -4,19 +4,15 @@ import Animated, { FadeIn } from "react-native-reanimated";
 
 import { useRuntime } from "../../hooks/useRuntime";
 import { useTheme } from "../../hooks/useTheme";
+import type { UserAction } from "../../models/action";
 import { COMPACT_MAX_FONT_SCALE, SPACING } from "../../theme/layout";
 import Button from "../ui/Button";
 import Text from "../ui/Text";
 
-export interface StepAction {
-  label: string;
-  onPress: () => void;
-}
-
 export interface OnboardingStepProps {
-  primaryAction: StepAction;
+  primaryAction: UserAction;
   /** Continues without opening a system prompt, so that the app can ask again later. */
-  secondaryAction?: StepAction;
+  secondaryAction?: UserAction;
   note: string;
   children: ReactNode;
 }

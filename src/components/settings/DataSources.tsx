@@ -2,6 +2,7 @@ import ExternalLink from "lucide-react-native/icons/external-link";
 import type { ReactElement } from "react";
 
 import { INCIDENT_FEEDS } from "../../feeds/incidents/registry";
+import { OPEN_METEO_URL } from "../../feeds/weather/weatherSource";
 import { useOpenWebPage } from "../../hooks/useOpenWebPage";
 import LinkRow from "../ui/LinkRow";
 import RowGroup from "../ui/RowGroup";
@@ -39,7 +40,7 @@ const CREDITS_BY_GROUP: Record<string, SourceCredit[]> = {
     {
       name: "Open-Meteo",
       attribution: "Weather data by Open-Meteo.com, CC BY 4.0.",
-      url: "https://open-meteo.com/",
+      url: OPEN_METEO_URL,
     },
     {
       name: "Mapbox",

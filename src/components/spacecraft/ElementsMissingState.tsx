@@ -1,9 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Satellite from "lucide-react-native/icons/satellite";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactElement } from "react";
 
+import { useOpenMapAction } from "../../hooks/useOpenMapAction";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useStore } from "../../hooks/useStore";
 import EmptyState from "../ui/EmptyState";
@@ -12,17 +12,13 @@ import { describeFailure } from "./elementStatusText";
 
 /** Explains why no station is loaded: still loading, offline, a failure or an empty answer. */
 export default function ElementsMissingState(): ReactElement {
-  const navigation = useNavigation();
+  const mapAction = useOpenMapAction();
   const { spacecraft: poller } = useRuntime();
   const isOnline = useStore("device", (state) => state.isOnline);
   const { phase, fetchedAt, failure } = useStore(
     "spacecraft",
     (state) => state.groupStatuses.stations,
   );
-  const mapAction = {
-    label: "Open the map",
-    onPress: () => navigation.navigate("Tabs", { screen: "Map" }),
-  };
 
   if (phase === "settled" && !isOnline) {
     return (

@@ -1,10 +1,8 @@
 import Crosshair from "lucide-react-native/icons/crosshair";
-import LocateOff from "lucide-react-native/icons/locate-off";
 import Satellite from "lucide-react-native/icons/satellite";
 import { useMemo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { useLocationAction } from "../../hooks/useLocationAction";
 import { useObserver } from "../../hooks/useObserver";
 import { useStore } from "../../hooks/useStore";
 import { useUpcomingPasses } from "../../hooks/useUpcomingPasses";
@@ -19,6 +17,7 @@ import Badge from "../ui/Badge";
 import Button from "../ui/Button";
 import DetailSheet from "../ui/DetailSheet";
 import IconTile from "../ui/IconTile";
+import LocationRequiredNotice from "../ui/LocationRequiredNotice";
 import Notice from "../ui/Notice";
 import SkeletonList from "../ui/SkeletonList";
 import OutdatedElementsNotice from "./OutdatedElementsNotice";
@@ -42,7 +41,6 @@ export default function SpacecraftSheet({ noradId }: SpacecraftSheetProps): Reac
 function LoadedSheet({ spacecraft }: { spacecraft: Spacecraft }): ReactElement {
   const spacecraftList = useMemo(() => [spacecraft], [spacecraft]);
   const observer = useObserver();
-  const locationAction = useLocationAction();
   const { passes, nowMs } = useUpcomingPasses(spacecraftList, observer);
   const station = useStore("spacecraft", ({ coreCatalog }) =>
     findSpacecraft(coreCatalog, spacecraft.dockedToId),
@@ -100,13 +98,7 @@ function LoadedSheet({ spacecraft }: { spacecraft: Spacecraft }): ReactElement {
       )}
       <OutdatedElementsNotice spacecraftList={spacecraftList} />
       <SpacecraftStats spacecraft={spacecraft} />
-      {!observer && (
-        <Notice
-          icon={LocateOff}
-          text="Skyvane needs your location to find the next pass."
-          action={locationAction}
-        />
-      )}
+      {!observer && <LocationRequiredNotice purpose="find the next pass" />}
       {observer && nextPass && (
         <SpacecraftPassSection
           spacecraft={spacecraft}

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "../../hooks/useTheme";
+import type { UserAction } from "../../models/action";
 import type { TextTone } from "../../theme/colors";
 import { SPACING } from "../../theme/layout";
 import Button from "./Button";
@@ -16,7 +17,7 @@ interface EmptyStateProps {
   tone?: TextTone;
   /** Takes less height, for a screen that shows other content above it. */
   isCompact?: boolean;
-  action?: { label: string; onPress: () => void };
+  action?: UserAction;
 }
 
 export default function EmptyState({

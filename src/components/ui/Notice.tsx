@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useTheme } from "../../hooks/useTheme";
+import type { UserAction } from "../../models/action";
 import { applyOpacity, PALETTE, type TextTone } from "../../theme/colors";
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "../../theme/layout";
 import Text from "./Text";
@@ -13,7 +14,7 @@ interface NoticeProps {
   icon: LucideIcon;
   text: string;
   tone?: TextTone;
-  action?: { label: string; onPress: () => void };
+  action?: UserAction;
 }
 
 export default function Notice({

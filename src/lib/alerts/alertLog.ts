@@ -2,7 +2,7 @@ import type { AlertLevel, AlertLogEntry, AlertMatch, LevelsById } from "../../mo
 import type { Incident } from "../../models/incident";
 import { HOUR_MS, type Timestamp } from "../../models/time";
 import { isSameEarthquake } from "../incidents/earthquakes";
-import { hasIntervalElapsed } from "../time";
+import { hasIntervalElapsed, roundDownTime } from "../time";
 import { getAlertChannel, getAlertLevel, ROUTINE_LEVEL } from "./levels";
 
 // After this long at a lower level, a return to the reported level is news again.
@@ -25,10 +25,6 @@ function getEntryKey(locationId: string, notificationKey: string): string {
 
 function getMatchKey({ location, incident }: AlertMatch): string {
   return getEntryKey(location.id, incident.notificationKey);
-}
-
-function roundDownToHour(timestamp: Timestamp): Timestamp {
-  return timestamp - (timestamp % HOUR_MS);
 }
 
 export function indexAlertLog(log: readonly AlertLogEntry[]): AlertLogIndex {
@@ -71,7 +67,7 @@ export function recordMatch(log: AlertLogIndex, match: AlertMatch, nowMs: Timest
     locationId: location.id,
     level: Math.max(entry?.level ?? ROUTINE_LEVEL, level),
     insideLevel: Math.max(entry?.insideLevel ?? ROUTINE_LEVEL, isInside ? level : ROUTINE_LEVEL),
-    lastListedAt: roundDownToHour(nowMs),
+    lastListedAt: roundDownTime(nowMs, HOUR_MS),
     earthquake: isEarthquake ? { lat, lon, startedAt } : undefined,
   });
 }
@@ -120,7 +116,10 @@ export function refreshFeedEntries(
     if (!listedKeys.has(notificationKey)) return entry.level === ROUTINE_LEVEL ? [] : [entry];
     const levelInRange = levelsInRange.get(getEntryKey(locationId, notificationKey));
     return [
-      { ...trackDowngrade(entry, levelInRange, nowMs), lastListedAt: roundDownToHour(nowMs) },
+      {
+        ...trackDowngrade(entry, levelInRange, nowMs),
+        lastListedAt: roundDownTime(nowMs, HOUR_MS),
+      },
     ];
   });
 }

@@ -1,0 +1,5 @@
+/** What a button says and does. */
+export interface UserAction {
+  label: string;
+  onPress: () => void;
+}
