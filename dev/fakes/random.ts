@@ -7,3 +7,7 @@ export function createRandom(seed: number): () => number {
     return state / modulus;
   };
 }
+
+export function pickItem<T>(items: readonly T[], random: () => number): T | undefined {
+  return items[Math.floor(random() * items.length)];
+}

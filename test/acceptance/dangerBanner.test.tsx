@@ -3,8 +3,9 @@ import { screen } from "@testing-library/react-native";
 import { createNswRfsBody } from "../../dev/fakes/incidents/nswRfs";
 import { NSW_RFS_URL } from "../../src/feeds/incidents/nswRfsSource";
 import { MINUTE_MS } from "../../src/models/time";
+import { createBandRing } from "../support/alerts";
 import { createTestServices } from "../support/createTestServices";
-import { createRingFromUser, getPointFromUser } from "../support/incidents";
+import { getPointFromUser } from "../support/incidents";
 import { installFakeClock, pressControl, renderApp, skipTime } from "../support/renderApp";
 
 installFakeClock();
@@ -86,7 +87,7 @@ describe("a dismissed banner", () => {
   });
 
   it("returns when the area grows to contain the user", async () => {
-    await pollFires({ ...WATCH, ring: createRingFromUser(-1, 6) });
+    await pollFires({ ...WATCH, ring: createBandRing(-1, 6) });
 
     expect(getBannerTitle()).toBe("Watch and Act · You are inside");
   });

@@ -12,9 +12,10 @@ import { USGS_URL } from "../../src/feeds/incidents/usgsSource";
 import { VIC_EMV_URL } from "../../src/feeds/incidents/vicEmvSource";
 import { getDestination } from "../../src/lib/geo/sphere";
 import { MINUTE_MS } from "../../src/models/time";
+import { createBandRing } from "../support/alerts";
 import { createTestServices } from "../support/createTestServices";
 import { TEST_START_AT } from "../support/factories";
-import { createBoxRing, createRingFromUser, getPointFromUser } from "../support/incidents";
+import { createBoxRing, getPointFromUser } from "../support/incidents";
 import { installFakeClock, openTab, pressControl, renderApp, skipTime } from "../support/renderApp";
 
 installFakeClock();
@@ -143,21 +144,15 @@ describe("edge case 11: a fire measured from its origin", () => {
   const FIRE = { id: 1, ...getPointFromUser(40) };
 
   it("shows 3 km for a point 40 km away with an edge 3 km away", async () => {
-    await openIncidents(
-      NSW_RFS_URL,
-      createNswRfsBody([{ ...FIRE, ring: createRingFromUser(3, 45) }]),
-    );
+    await openIncidents(NSW_RFS_URL, createNswRfsBody([{ ...FIRE, ring: createBandRing(3, 45) }]));
 
     expect(listCardLabels()).toEqual([expect.stringContaining("3.0 km north of you")]);
   });
 
   it("counts a known fire as nearby when its edge moves from 30 km to 10 km", async () => {
-    await openIncidents(
-      NSW_RFS_URL,
-      createNswRfsBody([{ ...FIRE, ring: createRingFromUser(30, 45) }]),
-    );
+    await openIncidents(NSW_RFS_URL, createNswRfsBody([{ ...FIRE, ring: createBandRing(30, 45) }]));
 
-    await pollWith(NSW_RFS_URL, createNswRfsBody([{ ...FIRE, ring: createRingFromUser(10, 45) }]));
+    await pollWith(NSW_RFS_URL, createNswRfsBody([{ ...FIRE, ring: createBandRing(10, 45) }]));
 
     expect(screen.getByText("1 incident within 25 km")).toBeOnTheScreen();
   });

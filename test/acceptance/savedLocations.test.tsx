@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { MapView } from "@rnmapbox/maps";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { Modal } from "react-native";
 
 import { createVicEmvBody } from "../../dev/fakes/incidents/vicEmv";
@@ -11,16 +10,12 @@ import {
   waitForCheck,
 } from "../support/alertFlows";
 import { getPointNorth, HOME } from "../support/alerts";
+import { longPressMap } from "../support/mapControls";
 import { installFakeClock, pressControl, relaunchApp } from "../support/renderApp";
 
 installFakeClock();
 
 const HOME_ROW_LABEL = "Home, 37.81° S, 144.96° E";
-
-async function longPressMap({ lat, lon }) {
-  const feature = { type: "Feature", geometry: { type: "Point", coordinates: [lon, lat] } };
-  await act(async () => screen.UNSAFE_getByType(MapView).props.onLongPress(feature));
-}
 
 async function saveName(name) {
   fireEvent.changeText(screen.getByLabelText("Name"), name);

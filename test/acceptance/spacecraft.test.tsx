@@ -13,7 +13,7 @@ import {
   moveCamera,
   pressMarker,
 } from "../support/mapControls";
-import { createOmmRecord, setElements } from "../support/orbits";
+import { createOmmRecord, createServicesWithStations } from "../support/orbits";
 import {
   advanceTime,
   installFakeClock,
@@ -23,12 +23,6 @@ import {
 } from "../support/renderApp";
 
 installFakeClock();
-
-function createServices(records = [createOmmRecord()]) {
-  const services = createTestServices();
-  setElements(services, "stations", records);
-  return services;
-}
 
 function createStarlinkServices(settings) {
   const services = createTestServices({ settings });
@@ -52,7 +46,7 @@ async function openSheet(services, noradId = 25544) {
 
 describe("the globe", () => {
   it("check 9: shows the space station moving after zooming out fully", async () => {
-    await renderApp(createServices());
+    await renderApp(createServicesWithStations());
     await zoomTo(0);
     const [earlier] = listMapSpacecraft();
 
@@ -64,7 +58,7 @@ describe("the globe", () => {
   });
 
   it("check 9: shows an altitude of about 400 km and the next pass after a tap", async () => {
-    await openSheet(createServices());
+    await openSheet(createServicesWithStations());
 
     expect(screen.getByLabelText("Altitude: 415 km")).toBeOnTheScreen();
     expect(
@@ -74,7 +68,7 @@ describe("the globe", () => {
 
   it("edge case 14: draws a craft with a six-digit id and shows the whole id", async () => {
     await openSheet(
-      createServices([createOmmRecord({ noradId: 100123, name: "CREW DRAGON 16" })]),
+      createServicesWithStations([createOmmRecord({ noradId: 100123, name: "CREW DRAGON 16" })]),
       100123,
     );
 
@@ -120,7 +114,7 @@ describe("Starlink", () => {
   });
 
   it("says in Layers why a refused download left it unloaded", async () => {
-    const services = createServices();
+    const services = createServicesWithStations();
     services.httpClient.setResponse("GROUP=starlink", 403);
     await renderApp(services);
     await pressControl("Layers");
@@ -137,25 +131,27 @@ describe("the spacecraft sheet", () => {
   it("edge case 17: shows a pass that is under way as in progress", async () => {
     jest.setSystemTime(TEST_START_AT + 21 * MINUTE_MS);
 
-    await openSheet(createServices());
+    await openSheet(createServicesWithStations());
 
     expect(screen.getByText(/^Passing over you now, sets in the south-east/)).toBeOnTheScreen();
   });
 
   it("says so when there is no pass within 48 h", async () => {
-    await openSheet(createServices([createOmmRecord({ inclinationDeg: 5 })]));
+    await openSheet(createServicesWithStations([createOmmRecord({ inclinationDeg: 5 })]));
 
     expect(screen.getByText("No visible pass in 48 h")).toBeOnTheScreen();
   });
 
   it("warns about elements older than 7 days", async () => {
-    await openSheet(createServices([createOmmRecord({ epochAt: TEST_START_AT - 8 * DAY_MS })]));
+    await openSheet(
+      createServicesWithStations([createOmmRecord({ epochAt: TEST_START_AT - 8 * DAY_MS })]),
+    );
 
     expect(screen.getByText(/more than 7 days old/)).toBeOnTheScreen();
   });
 
   it("asks for the location instead of claiming that there is no pass", async () => {
-    const services = createServices();
+    const services = createServicesWithStations();
     services.location.permissions = { foreground: "denied", background: "denied" };
 
     await openSheet(services);
@@ -167,7 +163,7 @@ describe("the spacecraft sheet", () => {
   });
 
   it("keeps the camera on the station after Follow", async () => {
-    await openSheet(createServices());
+    await openSheet(createServicesWithStations());
 
     await pressControl("Follow");
     await advanceTime(10_000);

@@ -9,6 +9,7 @@ import { createWaIncidentsBody, createWaWarningsBody } from "../../dev/fakes/inc
 import { runInspect } from "../../dev/inspect/runInspect";
 import { createAxiosHttpClient } from "../../src/services/axiosHttpClient";
 import { SYDNEY, TEST_START_AT } from "../support/factories";
+import { ISS_RECORD_OF_2018 } from "../support/orbits";
 
 const directory = mkdtempSync(path.join(tmpdir(), "skyvane-inspect-"));
 afterAll(() => rmSync(directory, { recursive: true }));
@@ -18,7 +19,7 @@ function writeBody(fileName, body) {
   return path.join(directory, fileName);
 }
 
-function inspect(...args) {
+function runCommandLine(...args) {
   return runInspect(args, new FakeHttpClient());
 }
 
@@ -31,7 +32,7 @@ describe("incidents", () => {
       createUsgsBody([{ id: "us1", time: TEST_START_AT, ...SYDNEY }]),
     );
 
-    const { stdout } = await inspect(
+    const { stdout } = await runCommandLine(
       "incidents",
       "usgs",
       file,
@@ -55,7 +56,7 @@ describe("incidents", () => {
       createWaWarningsBody([{ ...waRecord, id: "b2" }]),
     );
 
-    const { stdout } = await inspect(
+    const { stdout } = await runCommandLine(
       "incidents",
       "wa-dfes",
       incidentsFile,
@@ -69,7 +70,7 @@ describe("incidents", () => {
   it("warns and exits 0 when only some requests fail", async () => {
     const warningsFile = writeBody("warnings.xml", createWaWarningsBody([waRecord]));
 
-    const result = await inspect(
+    const result = await runCommandLine(
       "incidents",
       "wa-dfes",
       writeBody("page.html", "<html>"),
@@ -87,7 +88,7 @@ describe("incidents", () => {
     ["an HTML page", "<html></html>", /Unexpected JSON body/],
     ["a body over 16 MB", " ".repeat(17 * 2 ** 20), /exceeds 16777216 bytes/],
   ])("prints the reason and exits 1 for %s", async (_name, body, expectedReason) => {
-    expect(await inspect("incidents", "usgs", writeBody("body", body))).toEqual({
+    expect(await runCommandLine("incidents", "usgs", writeBody("body", body))).toEqual({
       stdout: "",
       stderr: expect.stringMatching(expectedReason),
       exitCode: 1,
@@ -101,7 +102,7 @@ it("prints aircraft", async () => {
     ac: [{ hex: "7c6b2d", flight: "QFA12 ", seen_pos: 2, ...SYDNEY }],
   });
 
-  const { stdout } = await inspect("aircraft", writeBody("aircraft.json", body));
+  const { stdout } = await runCommandLine("aircraft", writeBody("aircraft.json", body));
 
   expect(JSON.parse(stdout)).toMatchObject([
     { callsign: "QFA12", seenAt: "2027-01-11T01:59:58.000Z" },
@@ -109,23 +110,9 @@ it("prints aircraft", async () => {
 });
 
 it("prints passes", async () => {
-  const omm = {
-    OBJECT_NAME: "ISS",
-    NORAD_CAT_ID: 25544,
-    EPOCH: "2018-03-31T14:04:12.999648",
-    MEAN_MOTION: 15.54173033,
-    ECCENTRICITY: 0.0001685,
-    INCLINATION: 51.6406,
-    RA_OF_ASC_NODE: 45.5717,
-    ARG_OF_PERICENTER: 278.781,
-    MEAN_ANOMALY: 65.9688,
-    BSTAR: 0.0000318,
-    MEAN_MOTION_DOT: 0.0000163,
-    MEAN_MOTION_DDOT: 0,
-  };
-  const file = writeBody("omm.json", JSON.stringify([omm]));
+  const file = writeBody("omm.json", JSON.stringify([ISS_RECORD_OF_2018]));
 
-  const { stdout } = await inspect(
+  const { stdout } = await runCommandLine(
     "passes",
     file,
     "--norad-id",
@@ -148,7 +135,7 @@ it.each([
   [["aircraft", "file", "--now", "1/2/2027"], /--now must be a time/],
   [["passes", "file", "--norad-id=1", "--lat=95", "--lon=0"], /--lat must be within/],
 ])("exits 1 with the cause for the arguments %j", async (args, expectedReason) => {
-  expect(await inspect(...args)).toMatchObject({
+  expect(await runCommandLine(...args)).toMatchObject({
     exitCode: 1,
     stderr: expect.stringMatching(expectedReason),
   });

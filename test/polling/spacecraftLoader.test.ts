@@ -19,7 +19,7 @@ function createServices(settings = {}) {
   return services;
 }
 
-async function launch(services) {
+async function launchRuntime(services) {
   const runtime = await startRuntime(services);
   await jest.advanceTimersByTimeAsync(SECOND_MS);
   return runtime;
@@ -28,7 +28,7 @@ async function launch(services) {
 function relaunchAfter(runtime, delayMs) {
   runtime.leaveForeground();
   jest.setSystemTime(Date.now() + delayMs);
-  return launch(runtime.services);
+  return launchRuntime(runtime.services);
 }
 
 function listRequestedGroups({ httpClient }) {
@@ -47,13 +47,13 @@ function failToConnect(url) {
 
 describe("downloads", () => {
   it("requests the three small groups, and not Starlink, by default", async () => {
-    const { services } = await launch(createServices());
+    const { services } = await launchRuntime(createServices());
 
     expect(listRequestedGroups(services)).toEqual(["stations", "visual", "gps-ops"]);
   });
 
   it("requests nothing while both layers are off", async () => {
-    const { services } = await launch(createServices({ layers: { spacecraft: false } }));
+    const { services } = await launchRuntime(createServices({ layers: { spacecraft: false } }));
 
     expect(listRequestedGroups(services)).toEqual([]);
   });
@@ -62,7 +62,7 @@ describe("downloads", () => {
     const services = createServices();
     services.httpClient.setResponse("GROUP=stations", () => new Promise(() => undefined));
 
-    await launch(services);
+    await launchRuntime(services);
 
     expect(listRequestedGroups(services)).toEqual(["stations"]);
   });
@@ -72,7 +72,7 @@ describe("downloads", () => {
     [12, 6],
   ])("after %d h and a relaunch, has made %d requests", async (elapsedHours, expectedCount) => {
     const { services } = await relaunchAfter(
-      await launch(createServices()),
+      await launchRuntime(createServices()),
       elapsedHours * HOUR_MS,
     );
 
@@ -83,13 +83,13 @@ describe("downloads", () => {
     const services = createServices();
     services.httpClient.setResponse("GROUP=stations", () => new Promise(() => undefined));
 
-    await relaunchAfter(await launch(services), HOUR_MS);
+    await relaunchAfter(await launchRuntime(services), HOUR_MS);
 
     expect(listRequestedGroups(services)).toEqual(["stations", "visual", "gps-ops"]);
   });
 
   it("edge case 15: downloads Starlink once across disabling, a relaunch and enabling", async () => {
-    const firstRuntime = await launch(createServices(STARLINK_ON));
+    const firstRuntime = await launchRuntime(createServices(STARLINK_ON));
     firstRuntime.stores.settings.getState().setLayer("starlink", false);
     const runtime = await relaunchAfter(firstRuntime, MINUTE_MS);
 
@@ -105,7 +105,7 @@ describe("failures", () => {
   it.each([403, "GP data has not updated"])(
     "edge case 15: keeps the cached elements when the refresh returns %s",
     async (response) => {
-      const firstRuntime = await launch(
+      const firstRuntime = await launchRuntime(
         createServices({ layers: { starlink: true, spacecraft: false } }),
       );
       firstRuntime.services.httpClient.setResponse("GROUP=starlink", response);
@@ -126,7 +126,7 @@ describe("failures", () => {
       const services = createServices();
       services.httpClient.setResponse("GROUP=stations", 403);
 
-      await relaunchAfter(await launch(services), elapsedHours * HOUR_MS);
+      await relaunchAfter(await launchRuntime(services), elapsedHours * HOUR_MS);
 
       expect(listRequestedGroups(services)).toEqual(expected);
     },
@@ -135,7 +135,7 @@ describe("failures", () => {
   it("ignores a manual retry after an HTTP error", async () => {
     const services = createServices();
     services.httpClient.setResponse("GROUP=stations", 503);
-    const runtime = await launch(services);
+    const runtime = await launchRuntime(services);
 
     runtime.spacecraft.retry();
     await jest.advanceTimersByTimeAsync(SECOND_MS);
@@ -146,7 +146,7 @@ describe("failures", () => {
   it("repeats a request that could not connect after 2 minutes", async () => {
     const services = createServices();
     services.httpClient.setResponse("GROUP=stations", failToConnect);
-    await launch(services);
+    await launchRuntime(services);
 
     await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
 
@@ -159,7 +159,7 @@ describe("failures", () => {
     services.storage.isFull = true;
     services.fileStorage.isFull = true;
 
-    expect(listCatalogIds(await launch(services))).toEqual([25544]);
+    expect(listCatalogIds(await launchRuntime(services))).toEqual([25544]);
     warn.mockRestore();
   });
 
@@ -169,7 +169,7 @@ describe("failures", () => {
     const data = { body: "[{", fetchedAt: TEST_START_AT };
     services.fileStorage.items.set("elements-stations", JSON.stringify({ version: 1, data }));
 
-    expect(listCatalogIds(await launch(services))).toEqual([25544]);
+    expect(listCatalogIds(await launchRuntime(services))).toEqual([25544]);
     warn.mockRestore();
   });
 });

@@ -3,9 +3,8 @@ import { sgp4 } from "satellite.js";
 
 import { FeedError } from "../../src/feeds/FeedError";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../src/models/time";
-import { createTestServices } from "../support/createTestServices";
 import { TEST_START_AT } from "../support/factories";
-import { createOmmRecord, setElements } from "../support/orbits";
+import { createOmmRecord, createServicesWithStations, setElements } from "../support/orbits";
 import {
   advanceTime,
   installFakeClock,
@@ -24,13 +23,7 @@ const VISIBLE_RISE_AT = Date.parse("2027-01-11T10:27:21Z");
 
 installFakeClock();
 
-function createServices(records = [createOmmRecord()], settings = {}) {
-  const services = createTestServices({ settings });
-  setElements(services, "stations", records);
-  return services;
-}
-
-async function openSpaceTab(services = createServices()) {
+async function openSpaceTab(services = createServicesWithStations()) {
   await renderApp(services);
   await openTab("Space");
   return services;
@@ -66,7 +59,9 @@ describe("passes", () => {
   });
 
   it("counts down to the next pass when none is visible", async () => {
-    await openSpaceTab(createServices([createOmmRecord({ inclinationDeg: 28, nodeDeg: 25 })]));
+    await openSpaceTab(
+      createServicesWithStations([createOmmRecord({ inclinationDeg: 28, nodeDeg: 25 })]),
+    );
 
     expect(screen.getByText("Next pass")).toBeOnTheScreen();
     expect(screen.getByText(/^None of these passes is visible/)).toBeOnTheScreen();
@@ -74,7 +69,7 @@ describe("passes", () => {
 
   it("lists a docked craft under its station", async () => {
     await openSpaceTab(
-      createServices([
+      createServicesWithStations([
         createOmmRecord(),
         createOmmRecord({ noradId: 100456, name: "CREW DRAGON 16" }),
       ]),
@@ -105,7 +100,7 @@ describe("passes", () => {
 
 describe("states", () => {
   it("shows a skeleton during the first download", async () => {
-    const services = createServices();
+    const services = createServicesWithStations();
     services.httpClient.setResponse("GROUP=stations", () => new Promise(() => undefined));
 
     await openSpaceTab(services);
@@ -114,7 +109,7 @@ describe("states", () => {
   });
 
   it("gives the reason for an HTTP error and offers no retry", async () => {
-    const services = createServices();
+    const services = createServicesWithStations();
     services.httpClient.setResponse("GROUP=stations", 503);
 
     await openSpaceTab(services);
@@ -126,7 +121,7 @@ describe("states", () => {
   });
 
   it("loads on Try again after a connection failure", async () => {
-    const services = createServices();
+    const services = createServicesWithStations();
     services.httpClient.setResponse("GROUP=stations", () =>
       Promise.reject(new FeedError("network", "No route")),
     );
@@ -149,7 +144,7 @@ describe("states", () => {
   });
 
   it("explains a refused location and still lists the stations", async () => {
-    const services = createServices();
+    const services = createServicesWithStations();
     services.location.permissions = { foreground: "denied", background: "denied" };
 
     await openSpaceTab(services);
@@ -159,13 +154,13 @@ describe("states", () => {
   });
 
   it("says so when no station passes within 48 h", async () => {
-    await openSpaceTab(createServices([createOmmRecord({ inclinationDeg: 5 })]));
+    await openSpaceTab(createServicesWithStations([createOmmRecord({ inclinationDeg: 5 })]));
 
     expect(screen.getByText("No visible pass in 48 h")).toBeOnTheScreen();
   });
 
   it("turns the layer on from the layer-off state", async () => {
-    await openSpaceTab(createServices(undefined, { layers: { spacecraft: false } }));
+    await openSpaceTab(createServicesWithStations(undefined, { layers: { spacecraft: false } }));
 
     await pressControl("Turn on spacecraft");
 
@@ -173,7 +168,9 @@ describe("states", () => {
   });
 
   it("warns about elements older than 7 days", async () => {
-    await openSpaceTab(createServices([createOmmRecord({ epochAt: TEST_START_AT - 8 * DAY_MS })]));
+    await openSpaceTab(
+      createServicesWithStations([createOmmRecord({ epochAt: TEST_START_AT - 8 * DAY_MS })]),
+    );
 
     expect(screen.getByText(/more than 7 days old/)).toBeOnTheScreen();
   });

@@ -4,6 +4,8 @@ import validateNotification from "@notifee/react-native/dist/validators/validate
 import validateTrigger from "@notifee/react-native/dist/validators/validateTrigger";
 import { Platform } from "react-native";
 
+import { yieldToEventLoop } from "../../src/lib/time";
+
 const IS_ANDROID = Platform.OS === "android";
 const INCIDENT_TARGET = { kind: "incident", incidentId: "usgs:us1" };
 
@@ -34,10 +36,6 @@ function listenForTaps() {
   const targets = [];
   notifier.onTap((target) => targets.push(target));
   return targets;
-}
-
-function flushPromises() {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 describe("showing", () => {
@@ -145,7 +143,7 @@ describe("taps", () => {
     await emitEvent(notifee.onBackgroundEvent, notification);
 
     const targets = listenForTaps();
-    await flushPromises();
+    await yieldToEventLoop();
 
     expect(targets).toEqual([INCIDENT_TARGET]);
   });
@@ -154,7 +152,7 @@ describe("taps", () => {
     notifee.getInitialNotification.mockResolvedValue({ notification: await showIncident() });
 
     const targets = listenForTaps();
-    await flushPromises();
+    await yieldToEventLoop();
 
     expect(targets).toEqual(IS_ANDROID ? [INCIDENT_TARGET] : []);
   });

@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 import * as Location from "expo-location";
 import * as Network from "expo-network";
 
+import { yieldToEventLoop } from "../../src/lib/time";
 import { getBuildConfig } from "../../src/services/device/buildConfig";
 import { deviceFileStorage } from "../../src/services/device/deviceFileStorage";
 import { deviceLocationService } from "../../src/services/device/deviceLocationService";
@@ -19,10 +20,6 @@ jest.mock("expo-location", () => ({
   watchPositionAsync: jest.fn(),
   watchHeadingAsync: jest.fn(),
 }));
-
-function flushPromises() {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 describe("build configuration", () => {
   it("treats a token that Expo serialised as an empty object as missing", () => {
@@ -57,7 +54,7 @@ describe("location", () => {
     Location.watchPositionAsync.mockResolvedValue({ remove });
 
     deviceLocationService.watchPosition(jest.fn())();
-    await flushPromises();
+    await yieldToEventLoop();
 
     expect(remove).toHaveBeenCalledTimes(1);
   });
@@ -94,7 +91,7 @@ describe("network", () => {
     });
 
     deviceNetworkMonitor.watchConnectivity(onChange);
-    await flushPromises();
+    await yieldToEventLoop();
 
     expect(onChange.mock.calls).toEqual([[true]]);
   });
@@ -105,7 +102,7 @@ describe("network", () => {
 
     deviceNetworkMonitor.watchConnectivity(onChange);
     Network.addNetworkStateListener.mock.lastCall[0]({ isConnected: true });
-    await flushPromises();
+    await yieldToEventLoop();
 
     expect(onChange.mock.calls).toEqual([[true]]);
   });

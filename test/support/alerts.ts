@@ -3,6 +3,7 @@ import { getDestination } from "../../src/lib/geo/sphere";
 import { runBackgroundAlertCheck } from "../../src/polling/runBackgroundAlertCheck";
 import { recreateServices } from "./createTestServices";
 import { createIncident } from "./factories";
+import { createBoxRing, createMultiPolygon } from "./incidents";
 
 export const POLL_INTERVAL_MS = 5 * 60_000;
 
@@ -16,21 +17,14 @@ export function getPointNorth(distanceKm, origin = SIMULATED_USER) {
 /** Returns a closed ring whose edges are `southKm` and `northKm` north of `origin`. */
 export function createBandRing(southKm, northKm, origin = SIMULATED_USER) {
   const [south, north] = [southKm, northKm].map((km) => getPointNorth(km, origin).lat);
-  const [west, east] = [origin.lon - 0.1, origin.lon + 0.1];
-  return [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
+  return createBoxRing(origin.lon - 0.1, south, origin.lon + 0.1, north);
 }
 
 /** Returns the fields that make an incident the area of `createBandRing`. */
 export function createBand(southKm, northKm) {
   const ring = createBandRing(southKm, northKm);
   return {
-    geometry: { type: "MultiPolygon", coordinates: [[ring]] },
+    geometry: createMultiPolygon([ring]),
     bounds: [...ring[0], ...ring[2]],
   };
 }

@@ -18,13 +18,6 @@ export function createBoxRing(west, south, east, north) {
   ];
 }
 
-/** Returns a ring north of the simulated user, from `nearKm` to `farKm`. Negative is south. */
-export function createRingFromUser(nearKm, farKm) {
-  const { lon } = SIMULATED_USER;
-  const [south, north] = [nearKm, farKm].map((distanceKm) => getPointFromUser(distanceKm).lat);
-  return createBoxRing(lon - 0.1, south, lon + 0.1, north);
-}
-
 /** Each argument is the list of rings of one polygon. */
 export function createMultiPolygon(...polygons) {
   return { type: "MultiPolygon", coordinates: polygons };

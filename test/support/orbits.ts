@@ -2,6 +2,7 @@ import { createOmm } from "../../dev/fakes/orbits/createOmm";
 import { classifyRecord } from "../../src/lib/orbit/catalog";
 import { createSpacecraft } from "../../src/lib/orbit/omm";
 import { HOUR_MS } from "../../src/models/time";
+import { createTestServices } from "./createTestServices";
 import { SYDNEY, TEST_START_AT } from "./factories";
 
 export const GLOBE_VIEWPORT = { center: SYDNEY, zoom: 1, bounds: [-180, -90, 180, 90] };
@@ -51,3 +52,22 @@ export function buildSpacecraft(omm = createOmmRecord(), elementGroup = "visual"
 export function setElements(services, elementGroup, records) {
   services.httpClient.setResponse(`GROUP=${elementGroup}`, JSON.stringify(records));
 }
+
+export function createServicesWithStations(records = [createOmmRecord()], settings = {}) {
+  const services = createTestServices({ settings });
+  setElements(services, "stations", records);
+  return services;
+}
+
+/** The ISS with a pass of 49 s over 63.8° N, 10.0209° E at 2018-03-31T19:07:42Z. */
+export const ISS_RECORD_OF_2018 = {
+  ...createOmmRecord(),
+  EPOCH: "2018-03-31T14:04:12.999648",
+  MEAN_MOTION: 15.54173033,
+  ECCENTRICITY: 0.0001685,
+  INCLINATION: 51.6406,
+  RA_OF_ASC_NODE: 45.5717,
+  ARG_OF_PERICENTER: 278.781,
+  MEAN_ANOMALY: 65.9688,
+  BSTAR: 0.0000318,
+};

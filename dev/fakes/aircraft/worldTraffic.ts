@@ -1,6 +1,6 @@
 import { getDestination, roundCoordinate } from "../../../src/lib/geo/sphere";
 import type { Coordinate } from "../../../src/models/geo";
-import { createRandom } from "../random";
+import { createRandom, pickItem } from "../random";
 import { createOrbitFlight, parseIdentity, type Flight, type Waypoint } from "./flights";
 import { parseMilitaryIdentity } from "./sydneyTraffic";
 
@@ -51,14 +51,12 @@ function generateFlights(
   spreadKm: number,
 ): Flight[] {
   const random = createRandom(firstAddress);
-  const pickItem = (items: string[]): string | undefined =>
-    items[Math.floor(random() * items.length)];
   return Array.from({ length: count }, (_item, index) => {
     const hex = (firstAddress + index).toString(16);
-    const callsign = `${pickItem(AIRLINE_PREFIXES)}${100 + Math.floor(random() * 8_900)}`;
+    const callsign = `${pickItem(AIRLINE_PREFIXES, random)}${100 + Math.floor(random() * 8_900)}`;
     const registration = `N${100 + Math.floor(random() * 900)}SV`;
     const identity = parseIdentity(
-      `${hex} ${callsign} ${registration} ${pickItem(AIRLINER_TYPES)}`,
+      `${hex} ${callsign} ${registration} ${pickItem(AIRLINER_TYPES, random)}`,
     );
     const { lat, lon } = getDestination(center, random() * 360, Math.sqrt(random()) * spreadKm);
     const altitudeFt = 3_000 + Math.floor(random() * 38) * 1_000;

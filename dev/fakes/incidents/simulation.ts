@@ -4,7 +4,7 @@ import { getDestination, RADIANS_PER_DEGREE } from "../../../src/lib/geo/sphere"
 import type { BoundingBox, Coordinate } from "../../../src/models/geo";
 import { MINUTE_MS, type Timestamp } from "../../../src/models/time";
 import type { FakeProvider, FakeRequest } from "../FakeProvider";
-import { createRandom } from "../random";
+import { createRandom, pickItem } from "../random";
 
 const NAME_STARTS = "Wattle Currawong Ironbark Kestrel Marram Tallow Brindle Quoll".split(" ");
 const NAME_ENDS = "Gully Ridge Hollow Crossing Flat Spur Reach Glen".split(" ");
@@ -42,10 +42,9 @@ interface ScatteredSite extends Coordinate {
 export function scatterSites(count: number, bounds: BoundingBox): ScatteredSite[] {
   const [west, south, east, north] = bounds;
   const random = createRandom(count);
-  const pickWord = (words: string[]): string => words[Math.floor(random() * words.length)] ?? "";
   return Array.from({ length: count }, (_, index) => ({
     index,
-    name: `${pickWord(NAME_STARTS)} ${pickWord(NAME_ENDS)}`,
+    name: `${pickItem(NAME_STARTS, random)} ${pickItem(NAME_ENDS, random)}`,
     lat: south + random() * (north - south),
     lon: west + random() * (east - west),
   }));

@@ -126,7 +126,7 @@ function mapWarning(record: unknown, nowMs: Timestamp): Incident | undefined {
   const type = /data-warning-type=["']([^"']+)/.exec(item.description)?.[1] ?? titleType;
   const titleRest = item.title.slice(titleType.length).replace(/^ for /i, " - ");
   const [, action = "", placeText = titleRest] = /^(.*?) - (.*)$/.exec(titleRest) ?? [];
-  const place = toTitleCase(placeText.trim().replace(/\.$/, ""));
+  const areaName = toTitleCase(placeText.trim().replace(/\.$/, ""));
   const level = LEVEL_PATTERN.exec(type)?.[0];
   const hazardName = toSentenceCase(type.replace(LEVEL_PATTERN, "").trim());
   return buildIncident(
@@ -135,7 +135,7 @@ function mapWarning(record: unknown, nowMs: Timestamp): Incident | undefined {
       ...readCommonFields(item),
       // Differs from the key of the same fire's incident, so that the warning notifies too.
       sourceKey: `warning-${item.guid}`,
-      title: joinText([hazardName, place.replace(COUNCIL_SUFFIX_PATTERN, "")], ": "),
+      title: joinText([hazardName, areaName.replace(COUNCIL_SUFFIX_PATTERN, "")], ": "),
       category: findMatch(type || action, CATEGORY_RULES) ?? "other",
       severity: findAustralianSeverity(type) ?? findMatch(type, OTHER_SEVERITY_RULES) ?? "advice",
       levelLabel: level ?? (type || "Warning"),
@@ -144,7 +144,7 @@ function mapWarning(record: unknown, nowMs: Timestamp): Incident | undefined {
       description: convertHtmlToText(item.description),
       extra: {
         "Warning type": type,
-        "Warning area": place,
+        "Warning area": areaName,
         Region: toTitleCase(item.region),
         "Incident number": item.incidentNumber,
       },

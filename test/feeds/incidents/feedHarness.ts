@@ -2,17 +2,6 @@ import { FakeHttpClient } from "../../../dev/fakes/FakeHttpClient";
 import { MemoryStorage } from "../../../dev/fakes/MemoryStorage";
 import { createIncidentSources } from "../../../src/feeds/incidents/registry";
 
-/** Returns a closed ring of `[lon, lat]` positions. */
-export function createBox(west, south, east, north) {
-  return [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
-}
-
 /** Returns one real source. Each `poll` passes it the result of the previous one. */
 export function createFeed(feedId, scenarioId = "empty") {
   const httpClient = new FakeHttpClient(scenarioId);

@@ -2,7 +2,8 @@ import { createActIncidentsBody, createActWarningsBody } from "../../../dev/fake
 import { createNswRfsBody } from "../../../dev/fakes/incidents/nswRfs";
 import { getIncidentProximity } from "../../../src/lib/incidents/proximity";
 import { SYDNEY, TEST_START_AT } from "../../support/factories";
-import { createBox, createFeed, listKeysOverPolls, loadIncidents } from "./feedHarness";
+import { createBoxRing } from "../../support/incidents";
+import { createFeed, listKeysOverPolls, loadIncidents } from "./feedHarness";
 
 describe("NSW RFS", () => {
   function loadFire(overrides) {
@@ -67,7 +68,7 @@ describe("NSW RFS", () => {
   });
 
   it("edge case 11: measures to a perimeter 3 km away, not to the marker 40 km away", async () => {
-    const [fire] = await loadFire({ lat: -33.51, ring: createBox(151, -33.843, 151.4, -33.4) });
+    const [fire] = await loadFire({ lat: -33.51, ring: createBoxRing(151, -33.843, 151.4, -33.4) });
 
     expect(getIncidentProximity(fire, SYDNEY).distanceKm).toBeCloseTo(3, 1);
   });
@@ -109,7 +110,7 @@ describe("ACT ESA", () => {
   });
 
   it("reads a warning's level and area", async () => {
-    const ring = createBox(149, -35.4, 149.2, -35.2);
+    const ring = createBoxRing(149, -35.4, 149.2, -35.2);
 
     expect(await loadWarning({ status: "Emergency warning", ring })).toMatchObject([
       {

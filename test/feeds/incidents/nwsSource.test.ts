@@ -1,12 +1,13 @@
 import { createNwsBody, createNwsZoneBody } from "../../../dev/fakes/incidents/nws";
 import { getIncidentProximity } from "../../../src/lib/incidents/proximity";
 import { TEST_START_AT } from "../../support/factories";
-import { createBox, createFeed, listKeysOverPolls, loadIncidents } from "./feedHarness";
+import { createBoxRing } from "../../support/incidents";
+import { createFeed, listKeysOverPolls, loadIncidents } from "./feedHarness";
 
 const SALT_LAKE_CITY = { lat: 40.76, lon: -111.89 };
 const NEARBY = { watchedLocations: [SALT_LAKE_CITY] };
 const ZONE_BOUNDS = [-112, 40.7, -111.8, 40.8];
-const ZONE_BODY = createNwsZoneBody(createBox(...ZONE_BOUNDS));
+const ZONE_BODY = createNwsZoneBody(createBoxRing(...ZONE_BOUNDS));
 const ALERT = { id: "A", vtec: "NEW.KSLC.FW.W.0001", zones: ["fire/UTZ478"], time: TEST_START_AT };
 const UPDATE = {
   ...ALERT,
@@ -126,8 +127,8 @@ describe("identity", () => {
     const order = { ...ALERT, event: "Evacuation Immediate", vtec: undefined };
 
     const [incident] = await loadAlerts(
-      { ...order, ring: createBox(-112, 40, -111.9, 40.1) },
-      { ...order, id: "C", ring: createBox(-111.5, 40, -111.4, 40.1) },
+      { ...order, ring: createBoxRing(-112, 40, -111.9, 40.1) },
+      { ...order, id: "C", ring: createBoxRing(-111.5, 40, -111.4, 40.1) },
     );
 
     expect(incident.bounds).toEqual([-112, 40, -111.4, 40.1]);
@@ -161,7 +162,7 @@ describe("geometry", () => {
 
   it.each([
     ["far from the user", ALERT, { watchedLocations: [{ lat: 34, lon: -118 }] }],
-    ["with its own polygon", { ...ALERT, ring: createBox(-112, 40, -111, 41) }, NEARBY],
+    ["with its own polygon", { ...ALERT, ring: createBoxRing(-112, 40, -111, 41) }, NEARBY],
   ])("requests no zone for an alert %s", async (_name, alert, query) => {
     const feed = createFeed("nws");
 

@@ -13,11 +13,7 @@ import {
 } from "../../../src/feeds/incidents/parsing/times";
 import { createPerimeter } from "../../../dev/fakes/incidents/simulation";
 import { containsPoint } from "../../../src/lib/geo/area";
-import { createBox } from "./feedHarness";
-
-function createGeometry(...polygons) {
-  return { type: "MultiPolygon", coordinates: polygons };
-}
+import { createBoxRing, createMultiPolygon } from "../../support/incidents";
 
 describe("parseTime", () => {
   it.each([
@@ -121,19 +117,22 @@ it("closes an open ring and drops the third ordinate", () => {
 
 describe("findInteriorPoint", () => {
   it("chooses the largest polygon", () => {
-    const geometry = createGeometry([createBox(179, 51, 180, 52)], [createBox(-178, 50, -174, 54)]);
+    const geometry = createMultiPolygon(
+      [createBoxRing(179, 51, 180, 52)],
+      [createBoxRing(-178, 50, -174, 54)],
+    );
 
     expect(findInteriorPoint(geometry)).toEqual({ lat: 52, lon: -176 });
   });
 
   it("avoids a hole", () => {
-    const geometry = createGeometry([createBox(0, 0, 10, 10), createBox(1, 2, 6, 8)]);
+    const geometry = createMultiPolygon([createBoxRing(0, 0, 10, 10), createBoxRing(1, 2, 6, 8)]);
 
     expect(findInteriorPoint(geometry)).toEqual({ lat: 5, lon: 8 });
   });
 
   it("stays inside a polygon across the antimeridian", () => {
-    expect(findInteriorPoint(createGeometry([createBox(179, 0, -177, 2)]))).toEqual({
+    expect(findInteriorPoint(createMultiPolygon([createBoxRing(179, 0, -177, 2)]))).toEqual({
       lat: 1,
       lon: -179,
     });
@@ -146,7 +145,7 @@ describe("findInteriorPoint", () => {
     });
     fc.assert(
       fc.property(centers, fc.integer({ min: 1, max: 50 }), (center, radiusKm) => {
-        const geometry = createGeometry(
+        const geometry = createMultiPolygon(
           simplifyPolygon([createPerimeter(center, radiusKm)], 0.005),
         );
         return containsPoint(geometry, findInteriorPoint(geometry));
@@ -166,7 +165,7 @@ describe("simplifyPolygon", () => {
       [0, 0],
     ];
 
-    expect(simplifyPolygon([ring], 0.01)).toEqual([createBox(0, 0, 1, 1)]);
+    expect(simplifyPolygon([ring], 0.01)).toEqual([createBoxRing(0, 0, 1, 1)]);
   });
 
   it("keeps a polygon that is smaller than the tolerance", () => {

@@ -1,7 +1,8 @@
 import { createQldFireBody, createQldFireFeature } from "../../../dev/fakes/incidents/qldFire";
 import { createWaIncidentsBody, createWaWarningsBody } from "../../../dev/fakes/incidents/waDfes";
 import { TEST_START_AT } from "../../support/factories";
-import { createBox, createFeed, listKeysOverPolls, loadIncidents } from "./feedHarness";
+import { createBoxRing } from "../../support/incidents";
+import { createFeed, listKeysOverPolls, loadIncidents } from "./feedHarness";
 
 describe("Queensland Fire", () => {
   const warning = { id: "WARN-1", area: "Cania ", lat: -24.6, lon: 151 };
@@ -32,7 +33,7 @@ describe("Queensland Fire", () => {
   });
 
   it("converts Web Mercator metres to degrees", async () => {
-    const ring = createBox(16_697_924, -2_875_745, 16_809_243, -2_753_408);
+    const ring = createBoxRing(16_697_924, -2_875_745, 16_809_243, -2_753_408);
     const body = JSON.stringify({
       crs: { properties: { name: "urn:ogc:def:crs:EPSG::3857" } },
       features: [createQldFireFeature({ ...warning, ring })],
@@ -42,7 +43,7 @@ describe("Queensland Fire", () => {
   });
 
   it("keeps the point when the polygon is out of range", async () => {
-    const body = createQldFireBody([{ ...warning, ring: createBox(1e7, -2e6, 2e7, -1e6) }]);
+    const body = createQldFireBody([{ ...warning, ring: createBoxRing(1e7, -2e6, 2e7, -1e6) }]);
 
     expect(await loadIncidents("qld-fire", body)).toMatchObject([
       { lat: -24.6, geometry: undefined },
@@ -108,7 +109,7 @@ describe("WA DFES", () => {
   });
 
   it("reads a polygon of lat,lon pairs", async () => {
-    const [warning] = await loadWarning({ ring: createBox(115.9, -32.1, 116.1, -31.9) });
+    const [warning] = await loadWarning({ ring: createBoxRing(115.9, -32.1, 116.1, -31.9) });
 
     expect(warning.bounds).toEqual([115.9, -32.1, 116.1, -31.9]);
   });

@@ -8,7 +8,8 @@ import {
   createUkEaBody,
 } from "../../../dev/fakes/incidents/ukEa";
 import { TEST_START_AT } from "../../support/factories";
-import { createBox, createFeed, loadIncidents } from "./feedHarness";
+import { createBoxRing } from "../../support/incidents";
+import { createFeed, loadIncidents } from "./feedHarness";
 
 describe("Environment Agency", () => {
   const WARNING = { code: "034WAF428", lat: 52.8, lon: -1.2, time: TEST_START_AT };
@@ -19,7 +20,7 @@ describe("Environment Agency", () => {
     return {
       "/id/floods": createUkEaBody(warnings),
       "/floodAreas": createFloodAreasBody(warnings),
-      "034WAF428/polygon": createFloodOutlineBody(createBox(...OUTLINE_BOUNDS)),
+      "034WAF428/polygon": createFloodOutlineBody(createBoxRing(...OUTLINE_BOUNDS)),
     };
   }
 

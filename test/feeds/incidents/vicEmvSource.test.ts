@@ -1,17 +1,18 @@
 import fc from "fast-check";
 
 import { createVicEmvBody } from "../../../dev/fakes/incidents/vicEmv";
-import { createBox, createFeed, listKeysOverPolls, loadIncidents } from "./feedHarness";
+import { createBoxRing } from "../../support/incidents";
+import { createFeed, listKeysOverPolls, loadIncidents } from "./feedHarness";
 
 const POSITION = { lat: -37.05, lon: 145.05 };
 const WARNING = {
   id: 1,
   level: "Emergency Warning",
   location: "Alpha, Bravo",
-  ring: createBox(145, -37.1, 145.1, -37),
+  ring: createBoxRing(145, -37.1, 145.1, -37),
   ...POSITION,
 };
-const DISTANT_AREA = { lat: -37.05, lon: 145.25, ring: createBox(145.2, -37.1, 145.3, -37) };
+const DISTANT_AREA = { lat: -37.05, lon: 145.25, ring: createBoxRing(145.2, -37.1, 145.3, -37) };
 
 function loadRecords(...records) {
   return loadIncidents("vic-emv", createVicEmvBody(records));

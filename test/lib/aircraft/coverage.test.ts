@@ -7,8 +7,11 @@ import {
 } from "../../../src/lib/aircraft/coverage";
 import { getDestination, getDistanceKm } from "../../../src/lib/geo/sphere";
 
-const anyNumber = (min, max) => fc.double({ min, max, noNaN: true });
-const anyCoordinate = fc.record({ lat: anyNumber(-89, 89), lon: anyNumber(-180, 180) });
+const createNumberArbitrary = (min, max) => fc.double({ min, max, noNaN: true });
+const anyCoordinate = fc.record({
+  lat: createNumberArbitrary(-89, 89),
+  lon: createNumberArbitrary(-180, 180),
+});
 
 it("rounds the centre to 0.5° and adds a margin to the radius", () => {
   expect(createCoveringCircle({ lat: -33.88731, lon: 151.15287 }, 25)).toEqual({
@@ -25,8 +28,8 @@ it("contains every point of the requested area", () => {
   fc.assert(
     fc.property(
       anyCoordinate,
-      anyNumber(0, 420),
-      anyNumber(0, 360),
+      createNumberArbitrary(0, 420),
+      createNumberArbitrary(0, 360),
       (center, radiusKm, bearingDeg) => {
         const circle = createCoveringCircle(center, radiusKm);
 
@@ -42,8 +45,8 @@ it("merges two nearby circles into one that contains both", () => {
   fc.assert(
     fc.property(
       anyCoordinate,
-      anyNumber(0, 30),
-      anyNumber(0, 360),
+      createNumberArbitrary(0, 30),
+      createNumberArbitrary(0, 360),
       (center, distanceKm, bearingDeg) => {
         const first = createCoveringCircle(center, 10);
         const second = createCoveringCircle(getDestination(center, bearingDeg, distanceKm), 25);

@@ -21,7 +21,7 @@ function createAlerts(count, incidentFields = {}, overrides = {}) {
   );
 }
 
-function planFor(alerts, { units = "metric", routineCount = 0 } = {}) {
+function planAlerts(alerts, { units = "metric", routineCount = 0 } = {}) {
   return planNotifications(
     { alerts, routineCount },
     { units, feeds: INCIDENT_FEEDS, individualCount: 3 },
@@ -29,25 +29,27 @@ function planFor(alerts, { units = "metric", routineCount = 0 } = {}) {
 }
 
 it("states the title, level, distance and agency", () => {
-  expect(planFor([createAlert()])).toMatchObject([
+  expect(planAlerts([createAlert()])).toMatchObject([
     { title: "Grass fire", body: "Advice · 12 km north-west of you · NSW RFS" },
   ]);
 });
 
 it("uses miles with imperial units", () => {
-  const [{ body }] = planFor([createAlert()], { units: "imperial" });
+  const [{ body }] = planAlerts([createAlert()], { units: "imperial" });
 
   expect(body).toBe("Advice · 7.5 mi north-west of you · NSW RFS");
 });
 
 it("names each location that the alert concerns", () => {
-  const [{ body }] = planFor([createAlert({}, { matches: [HOME_MATCH, USER_MATCH] })]);
+  const [{ body }] = planAlerts([createAlert({}, { matches: [HOME_MATCH, USER_MATCH] })]);
 
   expect(body).toBe("Advice · Home is inside this area, 12 km north-west of you · NSW RFS");
 });
 
 it("marks an upgrade", () => {
-  const [{ body }] = planFor([createAlert({ levelLabel: "Watch and Act" }, { isUpgrade: true })]);
+  const [{ body }] = planAlerts([
+    createAlert({ levelLabel: "Watch and Act" }, { isUpgrade: true }),
+  ]);
 
   expect(body).toBe("Upgraded: Watch and Act · 12 km north-west of you · NSW RFS");
 });
@@ -57,11 +59,11 @@ it.each([
   [{ severity: "advice" }, "ordinary"],
   [{ severity: "info", isRoutine: true }, "silent"],
 ])("sends %j on the %s channel", (incidentFields, channel) => {
-  expect(planFor([createAlert(incidentFields)])).toMatchObject([{ channel }]);
+  expect(planAlerts([createAlert(incidentFields)])).toMatchObject([{ channel }]);
 });
 
 it("sends three alerts individually and names the remainder in one summary", () => {
-  expect(planFor(createAlerts(5))).toMatchObject([
+  expect(planAlerts(createAlerts(5))).toMatchObject([
     { title: "Fire 0", isSummary: false },
     { title: "Fire 1", isSummary: false },
     { title: "Fire 2", isSummary: false },
@@ -74,21 +76,21 @@ it("sends three alerts individually and names the remainder in one summary", () 
 });
 
 it("sends a summary of serious incidents on the serious channel", () => {
-  expect(planFor(createAlerts(4, { severity: "emergency" }))[3].channel).toBe("serious");
+  expect(planAlerts(createAlerts(4, { severity: "emergency" }))[3].channel).toBe("serious");
 });
 
 it("opens the worst incident from a summary that concerns a saved location", () => {
-  const summary = planFor(createAlerts(5, {}, { matches: [HOME_MATCH] }))[3];
+  const summary = planAlerts(createAlerts(5, {}, { matches: [HOME_MATCH] }))[3];
 
   expect(summary.target).toEqual({ kind: "incident", incidentId: "nsw-rfs:3" });
 });
 
 it("counts the incidents that a long summary cannot name", () => {
-  expect(planFor(createAlerts(20))[3].body).toMatch(/\nand 11 more$/);
+  expect(planAlerts(createAlerts(20))[3].body).toMatch(/\nand 11 more$/);
 });
 
 it("counts every routine incident in range, since the summary replaces the previous one", () => {
-  expect(planFor(createAlerts(2, { isRoutine: true }), { routineCount: 9 })).toMatchObject([
+  expect(planAlerts(createAlerts(2, { isRoutine: true }), { routineCount: 9 })).toMatchObject([
     { id: "routine-summary", title: "9 minor incidents nearby" },
   ]);
 });

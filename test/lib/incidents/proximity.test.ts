@@ -7,22 +7,18 @@ import {
   getIncidentProximity,
   listIncidentsWithin,
 } from "../../../src/lib/incidents/proximity";
+import { createBandRing } from "../../support/alerts";
 import { createIncident } from "../../support/factories";
-import {
-  createAreaIncident,
-  createBoxRing,
-  createRingFromUser,
-  getPointFromUser,
-} from "../../support/incidents";
+import { createAreaIncident, createBoxRing, getPointFromUser } from "../../support/incidents";
 
 it("measures an area to its nearest edge, not to its marker", () => {
-  const fire = createAreaIncident(createRingFromUser(3, 45), getPointFromUser(40));
+  const fire = createAreaIncident(createBandRing(3, 45), getPointFromUser(40));
 
   expect(getIncidentProximity(fire, SIMULATED_USER).distanceKm).toBeCloseTo(3);
 });
 
 it("gives a distance of 0 inside an area", () => {
-  const fire = createAreaIncident(createRingFromUser(-1, 1));
+  const fire = createAreaIncident(createBandRing(-1, 1));
 
   expect(getIncidentProximity(fire, SIMULATED_USER)).toMatchObject({
     distanceKm: 0,
@@ -61,7 +57,7 @@ it("lists the incidents within the radius, nearest first", () => {
 
 it("finds the most severe of several areas that contain the origin", () => {
   const areas = ["advice", "emergency", "watch"].map((severity) =>
-    createAreaIncident(createRingFromUser(-1, 1), { severity }),
+    createAreaIncident(createBandRing(-1, 1), { severity }),
   );
 
   expect(findNearestIncident(areas, SIMULATED_USER).incident.severity).toBe("emergency");

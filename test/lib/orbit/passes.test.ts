@@ -7,19 +7,15 @@ import { locateInSky } from "../../../src/lib/orbit/propagation";
 import { listSampleTimes } from "../../../src/lib/orbit/sampling";
 import { DAY_MS, HOUR_MS, SECOND_MS } from "../../../src/models/time";
 import { TEST_START_AT } from "../../support/factories";
-import { buildSpacecraft, createOmmRecord, DECAYED_RECORD, GPS_RECORD } from "../../support/orbits";
+import {
+  buildSpacecraft,
+  createOmmRecord,
+  DECAYED_RECORD,
+  GPS_RECORD,
+  ISS_RECORD_OF_2018,
+} from "../../support/orbits";
 
-const ISS_OF_2018 = buildSpacecraft({
-  ...createOmmRecord(),
-  EPOCH: "2018-03-31T14:04:12.999648",
-  MEAN_MOTION: 15.54173033,
-  ECCENTRICITY: 0.0001685,
-  INCLINATION: 51.6406,
-  RA_OF_ASC_NODE: 45.5717,
-  ARG_OF_PERICENTER: 278.781,
-  MEAN_ANOMALY: 65.9688,
-  BSTAR: 0.0000318,
-});
+const ISS_OF_2018 = buildSpacecraft(ISS_RECORD_OF_2018);
 const SEARCH_START_AT = Date.parse("2018-03-31T17:24:00Z");
 const SHORT_PASS_RISE_AT = Date.parse("2018-03-31T19:07:42Z");
 const TRONDHEIM = { lat: 63.8, lon: 10.0209 };

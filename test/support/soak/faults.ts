@@ -1,3 +1,4 @@
+import { pickItem } from "../../../dev/fakes/random";
 import { FeedError } from "../../../src/feeds/FeedError";
 import { waitForDelay } from "../../../src/lib/time";
 import { HOUR_MS } from "../../../src/models/time";
@@ -6,10 +7,6 @@ const MAX_CLOCK_OFFSET_MS = 6 * HOUR_MS;
 const CORRUPTED_KEY_COUNT = 3;
 // The empty substring matches every provider.
 const FAULT_TARGETS = ["", "", "adsb.", "rfs.nsw", "vic.gov", "rss/warnings", "gdacs"];
-
-export function pickItem(items, random) {
-  return items[Math.floor(random() * items.length)];
-}
 
 function rejectWithStatus(status) {
   return async ({ url }) => {

@@ -1,10 +1,10 @@
 import { runInThisContext } from "node:vm";
 
-import { createRandom } from "../../../dev/fakes/random";
+import { createRandom, pickItem } from "../../../dev/fakes/random";
 import { MINUTE_MS } from "../../../src/models/time";
 import { HOME } from "../alerts";
 import { advanceOneMinute, getElapsedMs } from "./clock";
-import { FAULTS, pickItem, startProviderFault } from "./faults";
+import { FAULTS, startProviderFault } from "./faults";
 import { SoakDevice } from "./SoakDevice";
 
 const FAULT_INTERVAL_MINUTES = 15;
@@ -70,7 +70,7 @@ function createFaultInjector(device, random) {
     episodes.push({ name, endMinute, ...times, ...FAULTS[name](device, random) });
   }
 
-  function update(minute) {
+  function updateFaults(minute) {
     episodes.filter(({ endMinute }) => endMinute === minute).forEach(({ end }) => end?.());
     if (minute === PRIMARY_BLOCK_MINUTES.start) {
       const end = startProviderFault(device, "status 403", "adsb.fi");
@@ -80,7 +80,7 @@ function createFaultInjector(device, random) {
     if (isFaultPhase && minute % FAULT_INTERVAL_MINUTES === 0) startFault(minute);
   }
 
-  return { episodes, update };
+  return { episodes, updateFaults };
 }
 
 async function updateLifecycle(device, minute, random) {
@@ -114,7 +114,7 @@ export async function runSoak(seed) {
   device.runtime.stores.settings.getState().updateSettings(SOAK_SETTINGS);
 
   for (let minute = 0; minute < END_MINUTE; minute += 1) {
-    faults.update(minute);
+    faults.updateFaults(minute);
     await updateLifecycle(device, minute, random);
     // The offset keeps a check from always starting together with a fault.
     if (!device.leaveForeground && minute % BACKGROUND_CHECK_MINUTES === 7) {
