@@ -131,6 +131,11 @@ export function createMapCamera(stores: Stores, initialEnvironment: CameraEnviro
     return bottom > 0 && (bottom !== padding.bottom || top !== padding.top);
   }
 
+  /** The overlays are measured after the first move, which would centre the user under them. */
+  function isOpeningPaddingOutdated(): boolean {
+    return !hasMapLoaded && moves.getState().padding.top !== getPadding().top;
+  }
+
   /** Repeats a move that is still in progress, which the new one would otherwise cut short. */
   function updatePadding(): void {
     const { center, zoom, pitchDeg, bearingDeg, curve } = moves.getState();
@@ -182,7 +187,7 @@ export function createMapCamera(stores: Stores, initialEnvironment: CameraEnviro
       if (!isMoveInProgress() && !isSameCoordinate(followedPosition, moves.getState().center)) {
         moveCamera({ center: followedPosition }, "linear");
       }
-    } else if (isSheetPaddingOutdated()) {
+    } else if (isSheetPaddingOutdated() || isOpeningPaddingOutdated()) {
       updatePadding();
     }
     if (!hasMapLoaded && (status === "ready" || status === "unreachable")) {

@@ -114,6 +114,14 @@ describe("content", () => {
     }
   });
 
+  it("shows an emergency's status above the title as well as in its tile", async () => {
+    setFires({ ...FIRE, level: "Emergency Warning", status: "Out of control" });
+
+    await openSheet(/^Emergency Warning, /);
+
+    expect(screen.getAllByText("Out of control")).toHaveLength(2);
+  });
+
   it("omits the tile of a start time that the agency does not publish", async () => {
     await openSheet();
 

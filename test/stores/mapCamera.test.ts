@@ -38,6 +38,10 @@ describe("the opening view", () => {
     expect(startCamera().getViewport()).toMatchObject({ center: SYDNEY, zoom: 8.6 });
   });
 
+  it("is centred in the map that the overlays leave visible", () => {
+    expect(startCamera().getMove().padding).toEqual({ top: 120, bottom: 0 });
+  });
+
   it("is the globe without a location", () => {
     expect(startCamera({ hasLocation: false }).getViewport().zoom).toBe(1);
   });

@@ -6,8 +6,8 @@ declare const window: Window & { clockOffsetMs: number };
  * Shifts the page's `Date` to `startAt`. Playwright's own clock also replaces animation frames,
  * and the map then queues frames faster than software rendering can draw them.
  */
-export function installClock(page: Page, startAt: Date): Promise<unknown> {
-  return page.addInitScript(`{
+export async function installClock(page: Page, startAt: Date): Promise<void> {
+  await page.addInitScript(`{
     const SystemDate = Date;
     window.clockOffsetMs = ${startAt.getTime()} - SystemDate.now();
     const getNowMs = () => SystemDate.now() + window.clockOffsetMs;

@@ -9,10 +9,11 @@ import { CATEGORY_ICONS } from "./categoryIcons";
 
 interface CategoryDiscProps {
   incident: Pick<Incident, "category" | "isRoutine">;
+  size?: number;
 }
 
 /** The incident's glyph on its category colour, as on the map; muted for a routine incident. */
-export default function CategoryDisc({ incident }: CategoryDiscProps): ReactElement {
+export default function CategoryDisc({ incident, size = 40 }: CategoryDiscProps): ReactElement {
   const theme = useTheme();
   const { category, isRoutine } = incident;
   const Icon = CATEGORY_ICONS[category];
@@ -20,16 +21,18 @@ export default function CategoryDisc({ incident }: CategoryDiscProps): ReactElem
   const glyphColor = category === "weather-alert" ? PALETTE.ink : PALETTE.white;
   const backgroundColor = isRoutine ? theme.muted : CATEGORY_COLORS[category];
   return (
-    <View aria-hidden style={[styles.disc, { backgroundColor }]}>
-      <Icon color={isRoutine ? theme.mutedForeground : glyphColor} size={20} strokeWidth={2.25} />
+    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }]}>
+      <Icon
+        color={isRoutine ? theme.mutedForeground : glyphColor}
+        size={size / 2}
+        strokeWidth={2.25}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   disc: {
-    width: 40,
-    height: 40,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.pill,

@@ -44,7 +44,7 @@ export default function MapBanner({
       <Touchable accessibilityLabel={label} onPress={onPress} style={styles.content}>
         <Icon color={colors.text} size={22} />
         <View style={styles.texts}>
-          <Text variant="rowTitle" numberOfLines={1} {...textProps}>
+          <Text variant="rowTitle" numberOfLines={2} {...textProps}>
             {title}
           </Text>
           <Text variant="caption" numberOfLines={2} {...textProps}>

@@ -14,8 +14,9 @@ export default function OverheadPill(): ReactElement {
   const navigation = useNavigation();
   const hasPosition = useStore("location", (state) => state.position !== undefined);
   const hasData = useStore("aircraft", (state) => state.lastSuccessAt !== undefined);
+  const isLayerOn = useStore("settings", (state) => state.settings.layers.aircraft);
   const airborneCount = useOverheadAircraft().length;
-  const label = hasPosition && hasData ? `${airborneCount} overhead` : "Overhead list";
+  const label = isLayerOn && hasPosition && hasData ? `${airborneCount} overhead` : "Overhead list";
   return (
     <Touchable
       accessibilityLabel={label}

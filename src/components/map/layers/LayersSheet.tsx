@@ -44,7 +44,7 @@ export default function LayersSheet({ onClose }: LayersSheetProps): ReactElement
           <SwitchRow
             icon={Shield}
             title="Military only"
-            subtitle="Every tracked military aircraft, worldwide"
+            subtitle="Military aircraft worldwide"
             isOn={layers.militaryOnly}
             onChange={(isOn) => setLayer("militaryOnly", isOn)}
           />
@@ -52,7 +52,7 @@ export default function LayersSheet({ onClose }: LayersSheetProps): ReactElement
         <SwitchRow
           icon={CloudSun}
           title="Weather"
-          subtitle="Conditions and wind at the map's centre"
+          subtitle="At the centre of the map"
           isOn={layers.weather}
           onChange={(isOn) => setLayer("weather", isOn)}
         />

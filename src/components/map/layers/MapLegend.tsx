@@ -2,24 +2,33 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsTextLarge } from "../../../hooks/useIsTextLarge";
 import { useSetting } from "../../../hooks/useStore";
-import { formatAltitude } from "../../../lib/format/quantities";
 import { INCIDENT_CATEGORIES } from "../../../models/incident";
+import type { UnitSystem } from "../../../models/settings";
 import type { SpacecraftGroup } from "../../../models/spacecraft";
 import {
   AIRCRAFT_COLORS,
   ALTITUDE_COLOR_STOPS,
-  CATEGORY_COLORS,
   DARK_COLORS,
   SPACECRAFT_COLORS,
 } from "../../../theme/colors";
 import { RADII, SPACING } from "../../../theme/layout";
 import SilhouetteIcon from "../../aircraft/SilhouetteIcon";
-import { CATEGORY_ICONS, CATEGORY_LABELS } from "../../incidents/categoryIcons";
+import CategoryDisc from "../../incidents/CategoryDisc";
+import { CATEGORY_LABELS } from "../../incidents/categoryIcons";
 import RowGroup from "../../ui/RowGroup";
 import Text from "../../ui/Text";
 
 const [LOWEST_STOP, LOW_STOP, HIGH_STOP, HIGHEST_STOP] = ALTITUDE_COLOR_STOPS;
+
+const SWATCH_SIZE = 28;
+
+/** The start, middle and end of the scale, rounded. */
+const SCALE_LABELS: Record<UnitSystem, string[]> = {
+  metric: ["0 m", "6,000 m", "12,000 m"],
+  imperial: ["0 ft", "20,000 ft", "40,000 ft"],
+};
 
 const AIRCRAFT_ENTRIES = [
   { label: "On ground", silhouette: "narrow-body", color: AIRCRAFT_COLORS.ground },
@@ -50,14 +59,11 @@ export default function MapLegend(): ReactElement {
         title="Incidents"
         note="A larger marker with a ring is more severe. Small dots are routine call-outs."
       >
-        {INCIDENT_CATEGORIES.map((category) => {
-          const Icon = CATEGORY_ICONS[category];
-          return (
-            <LegendEntry key={category} label={CATEGORY_LABELS[category]}>
-              <Icon color={CATEGORY_COLORS[category]} size={16} />
-            </LegendEntry>
-          );
-        })}
+        {INCIDENT_CATEGORIES.map((category) => (
+          <LegendEntry key={category} label={CATEGORY_LABELS[category]}>
+            <CategoryDisc incident={{ category, isRoutine: false }} size={SWATCH_SIZE} />
+          </LegendEntry>
+        ))}
       </LegendSection>
       <LegendSection title="Spacecraft" note="Zoom out to the globe to see them.">
         {SPACECRAFT_ENTRIES.map(({ label, group }) => (
@@ -91,8 +97,9 @@ function LegendSection({ title, note, children }: LegendSectionProps): ReactElem
 }
 
 function LegendEntry({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={styles.entry}>
+    <View style={[styles.entry, isTextLarge && styles.wideEntry]}>
       <View style={styles.swatch}>{children}</View>
       <Text variant="secondary" style={styles.entryLabel}>
         {label}
@@ -119,9 +126,9 @@ function AltitudeScale(): ReactElement {
         style={styles.scaleBar}
       />
       <View style={styles.scaleLabels}>
-        {[0, maxAltitudeFt / 2, maxAltitudeFt].map((altitudeFt) => (
-          <Text key={altitudeFt} variant="footnote" tone="mutedForeground">
-            {formatAltitude(altitudeFt, units)}
+        {SCALE_LABELS[units].map((label) => (
+          <Text key={label} variant="footnote" tone="mutedForeground">
+            {label}
           </Text>
         ))}
       </View>
@@ -133,11 +140,12 @@ const styles = StyleSheet.create({
   section: { gap: SPACING.md, padding: SPACING.lg },
   entries: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.sm },
   entry: { width: "50%", flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  wideEntry: { width: "100%" },
   entryLabel: { flex: 1 },
   // Marker colours are chosen for a dark map, so the swatch is dark in both themes.
   swatch: {
-    width: 28,
-    height: 28,
+    width: SWATCH_SIZE,
+    height: SWATCH_SIZE,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.pill,

@@ -5,7 +5,7 @@ import { useRuntime } from "../../../hooks/useRuntime";
 import { useSetting } from "../../../hooks/useStore";
 import { useTheme } from "../../../hooks/useTheme";
 import { MAP_STYLES, type MapStyle } from "../../../models/settings";
-import { RADII, SPACING } from "../../../theme/layout";
+import { COMPACT_MAX_FONT_SCALE, RADII, SPACING } from "../../../theme/layout";
 import Text from "../../ui/Text";
 import Touchable from "../../ui/Touchable";
 import MapStyleThumbnail from "./MapStyleThumbnail";
@@ -46,6 +46,7 @@ export default function MapStylePicker(): ReactElement {
             </View>
             <Text
               variant="label"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               tone={isSelected ? "accent" : "mutedForeground"}
               style={styles.label}
             >

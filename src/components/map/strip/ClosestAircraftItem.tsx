@@ -5,7 +5,7 @@ import { useMemo, type ReactElement } from "react";
 import { useShowAircraft } from "../../../hooks/useShowAircraft";
 import { useSetting, useStore } from "../../../hooks/useStore";
 import { getAircraftName } from "../../../lib/aircraft/names";
-import { formatDistance, MISSING_VALUE } from "../../../lib/format/quantities";
+import { formatDistance } from "../../../lib/format/quantities";
 import { getAircraftColor } from "../../../lib/mapLayers/aircraftColor";
 import { findClosestAircraft } from "../../../lib/sky/overhead";
 import type { Coordinate } from "../../../models/geo";
@@ -29,8 +29,8 @@ export default function ClosestAircraftItem({ origin }: ClosestAircraftItemProps
       <StripItem
         subject={SUBJECT}
         icon={Plane}
-        title={MISSING_VALUE}
-        detail="No aircraft to show"
+        title="Aircraft"
+        detail="None to show"
         onPress={() => navigation.navigate("Tabs", { screen: "Overhead" })}
       />
     );
