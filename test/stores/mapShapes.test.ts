@@ -56,6 +56,28 @@ it("updates nothing when a feed's status changes but its incidents do not", () =
   expect(listSourcesChangedBy(() => stores.incidents.setState({ statusByFeed }))).toEqual([]);
 });
 
+it("updates only the markers when an incident is added beside an unchanged area", () => {
+  const { listSourcesChangedBy, stores } = startShapeSource();
+  const { lat, lon } = SYDNEY;
+  const ring = [
+    [lon, lat],
+    [lon + 0.1, lat],
+    [lon + 0.1, lat + 0.1],
+    [lon, lat],
+  ];
+  const area = createIncident({
+    severity: "emergency",
+    geometry: { type: "MultiPolygon", coordinates: [[ring]] },
+    bounds: [lon, lat, lon + 0.1, lat + 0.1],
+  });
+  const setIncidents = (visibleIncidents) => stores.incidents.setState({ visibleIncidents });
+  expect(listSourcesChangedBy(() => setIncidents([area]))).toContain("incidentAreas");
+
+  expect(
+    listSourcesChangedBy(() => setIncidents([area, createIncident({ id: "usgs:1" })])),
+  ).toEqual(["incidents"]);
+});
+
 it("moves the night side once a minute on the globe", () => {
   const { listSourcesChangedBy, setElapsedTime } = startShapeSource(GLOBE_VIEWPORT);
 
