@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import "./limitWindowWidth";
 import "./preview.css";
 
 import { registerRootComponent } from "expo";
@@ -19,13 +20,13 @@ const scenarioId = SCENARIO_IDS.find((id) => id === parameters.get("scenario")) 
 const liveHttpClient =
   parameters.get("feeds") === "live" ? createAxiosHttpClient("Skyvane/preview") : undefined;
 
-async function openTab(url: string): Promise<void> {
+async function openBrowserTab(url: string): Promise<void> {
   window.open(url, "_blank", "noopener");
 }
 
 const links: LinkOpener = {
-  openWebPage: openTab,
-  openExternalApp: openTab,
+  openWebPage: openBrowserTab,
+  openExternalApp: openBrowserTab,
   openSystemSettings: async () => window.alert("On a phone, this opens Skyvane's system settings."),
 };
 

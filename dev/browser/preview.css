@@ -3,7 +3,8 @@ body {
   background: #2a2a33;
 }
 
-#root {
+#root,
+[aria-modal="true"] {
   max-width: 430px;
   margin: 0 auto;
 }
