@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { extrapolatePosition } from "../lib/aircraft/motion";
+import { getDistanceKm } from "../lib/geo/sphere";
 import { getVisibleBounds } from "../lib/mapLayers/projection";
 import { hasIntervalElapsed } from "../lib/time";
 import {
@@ -20,6 +21,7 @@ import type { Stores } from "./stores";
 const WORLD_CENTER: Coordinate = { lat: 20, lon: 10 };
 const EASE_DURATION_MS = 450;
 const FLY_DURATION_MS = 1_400;
+const ARRIVAL_DISTANCE_KM = 0.01;
 export const VIEWPORT_DEBOUNCE_MS = 250;
 /** A camera that follows never rests, so its viewport is also published at this interval. */
 const MAX_VIEWPORT_DELAY_MS = 2 * SECOND_MS;
@@ -78,6 +80,8 @@ export function createMapCamera(stores: Stores, initialEnvironment: CameraEnviro
   let isAwaitingFirstFix = initialPosition === undefined;
   let handledTarget: CameraTarget | undefined;
   let moveEndsAt: Timestamp = 0;
+  /** The centre of the last target, until the camera reaches it or the user moves the map. */
+  let pendingCenter: Coordinate | undefined;
   let unpublishedSince: Timestamp | undefined;
   let publishTimer: ReturnType<typeof setTimeout> | undefined;
   const moves = createStore<CameraMove>(() => ({
@@ -117,6 +121,7 @@ export function createMapCamera(stores: Stores, initialEnvironment: CameraEnviro
     isAwaitingFirstFix = false;
     const { zoom, pitchDeg, bearingDeg } = target;
     const center = { lat: target.center.lat, lon: target.center.lon };
+    pendingCenter = hasMapLoaded ? center : undefined;
     const isGlobe = (zoom ?? pose.zoom) < GLOBE_ZOOM_THRESHOLD;
     moveCamera(
       { center, zoom, pitchDeg: isGlobe ? 0 : pitchDeg, bearingDeg },
@@ -139,7 +144,9 @@ export function createMapCamera(stores: Stores, initialEnvironment: CameraEnviro
   /** Repeats a move that is still in progress, which the new one would otherwise cut short. */
   function updatePadding(): void {
     const { center, zoom, pitchDeg, bearingDeg, curve } = moves.getState();
-    if (isMoveInProgress()) moveCamera({ center, zoom, pitchDeg, bearingDeg }, curve);
+    // A busy map can start a move late, so its duration alone does not show that it has ended.
+    const isUnfinished = isMoveInProgress() || pendingCenter !== undefined;
+    if (isUnfinished) moveCamera({ center, zoom, pitchDeg, bearingDeg }, curve);
     else moveCamera({}, "ease");
   }
 
@@ -162,6 +169,9 @@ export function createMapCamera(stores: Stores, initialEnvironment: CameraEnviro
     // Until its first style loads, a map reports the SDK's default camera.
     if (!hasMapLoaded || isSamePose(newPose, pose)) return;
     pose = newPose;
+    const hasArrived =
+      pendingCenter && getDistanceKm(pose.center, pendingCenter) < ARRIVAL_DISTANCE_KM;
+    if (hasArrived || isGesture) pendingCenter = undefined;
     if (isGesture) {
       isAwaitingFirstFix = false;
       moveEndsAt = 0;

@@ -89,6 +89,28 @@ describe("a target", () => {
     expect(getMove()).toMatchObject({ center: PERTH, padding: { top: 70, bottom: 380 } });
   });
 
+  it("is still reached when the strip shrinks before a late move has started", () => {
+    const { stores, setTarget, getMove } = startCamera();
+    selectAircraft(stores);
+    setTarget({ center: PERTH, zoom: 7 });
+    jest.advanceTimersByTime(2_000);
+
+    stores.map.setState({ topInset: 70 });
+
+    expect(getMove()).toMatchObject({ center: PERTH, zoom: 7, padding: { top: 70 } });
+  });
+
+  it("is not repeated once the user has moved the map elsewhere", () => {
+    const { stores, camera, setTarget, getMove } = startCamera();
+    selectAircraft(stores);
+    setTarget({ center: SYDNEY, zoom: 7 });
+    camera.handleCameraChange(PERTH_POSE, true);
+
+    stores.selection.getState().clearSelection();
+
+    expect(getMove().center).toBeUndefined();
+  });
+
   it("is reached without animation under reduced motion", () => {
     const { setTarget, getMove } = startCamera({ isMotionReduced: true });
 
