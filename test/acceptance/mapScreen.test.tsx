@@ -39,7 +39,7 @@ describe("live strip", () => {
 
     await advanceTime(2_000);
 
-    expect(screen.getByLabelText(/^Nearest incident: None reported/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Nearest incident: No incidents reported/)).toBeOnTheScreen();
   });
 
   it("names the local feed that failed instead of reporting no incident", async () => {

@@ -36,6 +36,7 @@ export default function IncidentSheet({ incidentId }: IncidentSheetProps): React
     return feedId ? <UnknownIncidentSheet feedId={feedId} /> : null;
   }
   const { incident, isNoLongerListed } = selected;
+  const isUserInDanger = proximity?.isInside && isSerious(incident.severity) && !isNoLongerListed;
   return (
     <DetailSheet
       badges={
@@ -51,7 +52,7 @@ export default function IncidentSheet({ incidentId }: IncidentSheetProps): React
       title={incident.title}
       subtitle={joinSourceNames(incident)}
       sentence={proximity && describeProximity(proximity, units)}
-      sentenceTone={proximity?.isInside && isSerious(incident.severity) ? "danger" : "accent"}
+      sentenceTone={isUserInDanger ? "danger" : "accent"}
       actions={<IncidentActions incident={incident} />}
     >
       <IncidentNotices feedId={incident.feedId} isNoLongerListed={isNoLongerListed} />

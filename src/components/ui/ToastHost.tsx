@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
-import { DARK_COLORS } from "../../theme/colors";
+import { PALETTE } from "../../theme/colors";
 import { SPACING } from "../../theme/layout";
 import OverlayCard from "./OverlayCard";
 import Text from "./Text";
@@ -28,7 +28,8 @@ const styles = StyleSheet.create({
   toast: {
     alignSelf: "stretch",
     marginHorizontal: SPACING.md,
-    padding: SPACING.lg,
-    backgroundColor: DARK_COLORS.border,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 13,
+    backgroundColor: PALETTE.accent,
   },
 });

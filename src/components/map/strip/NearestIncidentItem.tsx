@@ -34,7 +34,7 @@ export default function NearestIncidentItem({ origin }: NearestIncidentItemProps
       <StripItem
         subject={SUBJECT}
         icon={TriangleAlert}
-        title={caveat === undefined ? "None reported" : "Incidents"}
+        title={caveat === undefined ? "No incidents reported" : "Incidents"}
         detail={caveat ?? "Official feeds are current"}
         isDetailCaution={isDetailCaution}
         onPress={() => navigation.navigate("Tabs", { screen: "Incidents" })}
