@@ -185,7 +185,7 @@ describe("taps", () => {
 
     await tapNotification(services, { kind: "incident", incidentId: "vic-emv:1" });
 
-    expect(screen.getByText("Take Shelter Now")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Status: Take Shelter Now")).toBeOnTheScreen();
   });
 
   it("opens the Incidents tab from a summary", async () => {
