@@ -7,6 +7,7 @@ import { buildIncident, type IncidentDraft } from "./buildIncident";
 import { createIncidentSource } from "./createIncidentSource";
 import type { IncidentSource } from "./IncidentSource";
 import { findAustralianSeverity, NO_LEVEL_LABEL } from "./parsing/australianLevels";
+import { describeCapResponse } from "./parsing/capResponse";
 import {
   createFeatureSchema,
   findMatch,
@@ -109,7 +110,7 @@ function readWarning(record: VictorianRecord): RecordDetails {
       Urgency: readText(cap.urgency),
       Certainty: readText(cap.certainty),
       "Expected impact": readText(cap.severity),
-      "Response type": readText(cap.responseType),
+      "Response type": describeCapResponse(readText(cap.responseType)),
       "Issued by": readText(cap.senderName),
     },
     officialUrl: `${OFFICIAL_URL}#!/warning/${encodeURIComponent(id)}/moreinfo`,

@@ -1,5 +1,6 @@
 import type { IncidentCategory, Severity } from "../../../models/incident";
 import { getHigherSeverity, type IncidentDraft } from "../buildIncident";
+import { describeCapResponse } from "../parsing/capResponse";
 import { findMatch, readText, type MatchRules } from "../parsing/fields";
 import { joinText, splitList, summarizeNames, toSentenceCase } from "../parsing/text";
 import { formatAgencyTime, parseTime } from "../parsing/times";
@@ -107,7 +108,7 @@ export function describeAlert(alert: NwsAlert): IncidentDraft {
       ...readParameters(newest),
       "Expected impact": newest.severity,
       Certainty: newest.certainty,
-      "Response type": newest.response.replace("AllClear", "All clear"),
+      "Response type": describeCapResponse(newest.response),
       "Issued by": newest.senderName,
     },
     startedAt: startTimes.length > 0 ? Math.min(...startTimes) : undefined,
