@@ -10,6 +10,7 @@ import MapOverlays from "../components/map/MapOverlays";
 import MissingTokenState from "../components/map/MissingTokenState";
 import SelectionSheet from "../components/map/SelectionSheet";
 import ErrorBoundary from "../components/ui/ErrorBoundary";
+import { showToast } from "../components/ui/toast";
 import { useRuntime } from "../hooks/useRuntime";
 import { ScreenVisibilityContext, useStore } from "../hooks/useStore";
 import type { Coordinate } from "../models/geo";
@@ -33,6 +34,11 @@ export default function MapScreen(): ReactElement {
   // A selection replaces the Layers sheet.
   if (hasSelection && isLayersOpen) setIsLayersOpen(false);
 
+  function handleSheetError(): void {
+    stores.selection.getState().clearSelection();
+    showToast("Couldn't show those details.");
+  }
+
   return (
     <View style={styles.screen}>
       {isVisible && <StatusBar style="light" />}
@@ -41,7 +47,11 @@ export default function MapScreen(): ReactElement {
       </ErrorBoundary>
       {isTokenMissing && <MissingTokenState />}
       <MapOverlays isSheetOpen={isSheetOpen} onOpenLayers={() => setIsLayersOpen(true)} />
-      <SelectionSheet />
+      {hasSelection && (
+        <ErrorBoundary subject="This sheet" onError={handleSheetError}>
+          <SelectionSheet />
+        </ErrorBoundary>
+      )}
       {isLayersOpen && <LayersSheet onClose={() => setIsLayersOpen(false)} />}
       {coordinateToSave && (
         <SaveLocationDialog

@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 
+import * as emergencyNumbers from "../../src/lib/emergencyNumbers";
 import { createTestServices } from "../support/createTestServices";
 import {
   advanceTime,
@@ -12,6 +13,9 @@ import {
 } from "../support/renderApp";
 
 installFakeClock();
+
+// Restoring every mock would also remove the native mocks, so only this spy is restored.
+afterEach(() => emergencyNumbers.getEmergencyAdvice.mockRestore?.());
 
 function readAgeSeconds() {
   return Number(/\d+/.exec(screen.getByText(/^Updated \d+s ago$/).props.children)[0]);
@@ -118,4 +122,18 @@ it("keeps the other tabs working when the map throws", async () => {
   await openTab("Settings");
 
   expect(screen.getByLabelText("Spoken announcements")).toBeOnTheScreen();
+});
+
+it("keeps the map on screen when a detail sheet throws", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  jest.spyOn(emergencyNumbers, "getEmergencyAdvice").mockImplementation(() => {
+    throw new Error("Sheet failure");
+  });
+  await renderApp(createTestServices({ scenarioId: "default" }));
+  await advanceTime(2_000);
+
+  await pressControl(/^Nearest incident/);
+
+  expect(screen.getByText("Couldn't show those details.")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Layers")).toBeOnTheScreen();
 });

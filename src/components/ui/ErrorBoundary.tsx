@@ -6,6 +6,7 @@ import EmptyState from "./EmptyState";
 interface ErrorBoundaryProps {
   /** Begins the title "… stopped working". */
   subject: string;
+  onError?: () => void;
   children: ReactNode;
 }
 
@@ -19,6 +20,10 @@ export default class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBo
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasFailed: true };
+  }
+
+  override componentDidCatch(): void {
+    this.props.onError?.();
   }
 
   override render(): ReactNode {
