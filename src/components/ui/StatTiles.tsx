@@ -39,7 +39,7 @@ export default function StatTiles({ stats }: StatTilesProps): ReactElement {
             { backgroundColor: theme.muted, borderColor: theme.border },
           ]}
         >
-          <IconTile icon={icon} color={tone && theme[tone]} size={32} />
+          <IconTile icon={icon} color={tone && theme[tone]} size={28} />
           <View style={styles.texts}>
             <Text variant="footnote" tone="mutedForeground">
               {label}
