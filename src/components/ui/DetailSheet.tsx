@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useSheetHeight } from "../../hooks/useSheetHeight";
 import { useStore } from "../../hooks/useStore";
 import type { TextTone } from "../../theme/colors";
 import { SPACING } from "../../theme/layout";
@@ -40,7 +39,6 @@ export default function DetailSheet({
   useAnnouncement(title);
   return (
     <Sheet
-      openHeight={useSheetHeight()}
       header={<View style={styles.badges}>{badges}</View>}
       scrolledHeader={
         <Text variant="cardTitle" numberOfLines={1}>

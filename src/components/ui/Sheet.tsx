@@ -18,6 +18,7 @@ import {
 import { BackHandler, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useSheetHeight } from "../../hooks/useSheetHeight";
 import { useTheme } from "../../hooks/useTheme";
 import { RADII, SHADOWS, SPACING } from "../../theme/layout";
 import IconButton from "./IconButton";
@@ -31,7 +32,6 @@ const SCROLLED_OFFSET = 28;
 const ActionsContext = createContext<ReactNode>(undefined);
 
 interface SheetProps {
-  openHeight: number;
   /** Shown beside the close button. */
   header: ReactNode;
   /** Replaces `header` once the top of the content has scrolled away. */
@@ -42,9 +42,8 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A sheet over the map that opens at `openHeight` and drags to full height. */
+/** A sheet over the map that opens part of the way and drags to full height. */
 export default function Sheet({
-  openHeight,
   header,
   scrolledHeader = header,
   actions,
@@ -53,6 +52,7 @@ export default function Sheet({
 }: SheetProps): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const openHeight = useSheetHeight();
   const snapPoints = useMemo(() => [openHeight, "100%"], [openHeight]);
   const [isScrolled, setIsScrolled] = useState(false);
 

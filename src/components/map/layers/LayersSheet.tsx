@@ -3,7 +3,6 @@ import Plane from "lucide-react-native/icons/plane";
 import Shield from "lucide-react-native/icons/shield";
 import type { ReactElement } from "react";
 
-import { useSheetHeight } from "../../../hooks/useSheetHeight";
 import { useSetting, useStore } from "../../../hooks/useStore";
 import FeedLayerGroups from "../../incidents/FeedLayerGroups";
 import SpacecraftLayerRows from "../../spacecraft/SpacecraftLayerRows";
@@ -23,7 +22,6 @@ export default function LayersSheet({ onClose }: LayersSheetProps): ReactElement
   const setLayer = useStore("settings", (state) => state.setLayer);
   return (
     <Sheet
-      openHeight={useSheetHeight()}
       header={
         <Text role="heading" variant="heading">
           Layers
