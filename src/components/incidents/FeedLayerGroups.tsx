@@ -2,10 +2,9 @@ import type { ReactElement } from "react";
 
 import { INCIDENT_FEEDS } from "../../feeds/incidents/registry";
 import { useFeedFacts } from "../../hooks/useFeedFacts";
-import { useStore } from "../../hooks/useStore";
 import { FEED_IDS, type FeedId } from "../../models/incident";
+import LayerSwitchRow from "../map/layers/LayerSwitchRow";
 import RowGroup from "../ui/RowGroup";
-import SwitchRow from "../ui/SwitchRow";
 import { describeFeed } from "./feedTexts";
 
 const GROUP_NAMES = [...new Set(FEED_IDS.map((feedId) => INCIDENT_FEEDS[feedId].group))];
@@ -26,16 +25,13 @@ export default function FeedLayerGroups(): ReactElement {
 }
 
 function FeedSwitchRow({ feedId }: { feedId: FeedId }): ReactElement {
-  const setLayer = useStore("settings", (state) => state.setLayer);
-  const facts = useFeedFacts(feedId);
-  const { text, tone } = describeFeed(facts);
+  const { text, tone } = describeFeed(useFeedFacts(feedId));
   return (
-    <SwitchRow
+    <LayerSwitchRow
+      layerId={feedId}
       title={INCIDENT_FEEDS[feedId].shortName}
       subtitle={text}
       subtitleTone={tone}
-      isOn={facts.isLayerOn}
-      onChange={(isOn) => setLayer(feedId, isOn)}
     />
   );
 }

@@ -5,9 +5,9 @@ import type { ReactElement } from "react";
 import { useSetting, useStore } from "../../hooks/useStore";
 import { formatCount } from "../../lib/format/quantities";
 import type { ElementGroupStatus } from "../../stores/spacecraftStore";
+import LayerSwitchRow from "../map/layers/LayerSwitchRow";
 import type { RowProps } from "../ui/Row";
 import RowGroup from "../ui/RowGroup";
-import SwitchRow from "../ui/SwitchRow";
 import { describeFailure, describeProgress } from "./elementStatusText";
 
 type Subtitle = Pick<RowProps, "subtitle" | "subtitleTone">;
@@ -29,30 +29,27 @@ function describeStatuses(statuses: ElementGroupStatus[], isOnline: boolean): Su
 
 export default function SpacecraftLayerRows(): ReactElement {
   const layers = useSetting("layers");
-  const setLayer = useStore("settings", (state) => state.setLayer);
   const isOnline = useStore("device", (state) => state.isOnline);
   const statuses = useStore("spacecraft", (state) => state.groupStatuses);
   const starlinkCount = useStore("spacecraft", (state) => state.starlinkCatalog.length);
   const coreStatuses = [statuses.stations, statuses.visual, statuses["gps-ops"]];
   return (
     <RowGroup title="Space" footnote="Zoom out to the globe to see spacecraft.">
-      <SwitchRow
+      <LayerSwitchRow
+        layerId="spacecraft"
         icon={Satellite}
         title="Spacecraft"
         subtitle="Stations, bright satellites and GPS"
         {...(layers.spacecraft && describeStatuses(coreStatuses, isOnline))}
-        isOn={layers.spacecraft}
-        onChange={(isOn) => setLayer("spacecraft", isOn)}
       />
-      <SwitchRow
+      <LayerSwitchRow
+        layerId="starlink"
         icon={Orbit}
         title="Starlink"
         subtitle={
           starlinkCount > 0 ? formatCount(starlinkCount, "satellite") : "A download of about 2 MB"
         }
         {...(layers.starlink && describeStatuses([statuses.starlink], isOnline))}
-        isOn={layers.starlink}
-        onChange={(isOn) => setLayer("starlink", isOn)}
       />
     </RowGroup>
   );

@@ -3,13 +3,13 @@ import Plane from "lucide-react-native/icons/plane";
 import Shield from "lucide-react-native/icons/shield";
 import type { ReactElement } from "react";
 
-import { useSetting, useStore } from "../../../hooks/useStore";
+import { useSetting } from "../../../hooks/useStore";
 import FeedLayerGroups from "../../incidents/FeedLayerGroups";
 import SpacecraftLayerRows from "../../spacecraft/SpacecraftLayerRows";
 import RowGroup from "../../ui/RowGroup";
 import Sheet from "../../ui/Sheet";
-import SwitchRow from "../../ui/SwitchRow";
 import Text from "../../ui/Text";
+import LayerSwitchRow from "./LayerSwitchRow";
 import MapLegend from "./MapLegend";
 import MapStylePicker from "./MapStylePicker";
 
@@ -19,7 +19,6 @@ interface LayersSheetProps {
 
 export default function LayersSheet({ onClose }: LayersSheetProps): ReactElement {
   const layers = useSetting("layers");
-  const setLayer = useStore("settings", (state) => state.setLayer);
   return (
     <Sheet
       header={
@@ -31,28 +30,25 @@ export default function LayersSheet({ onClose }: LayersSheetProps): ReactElement
     >
       <MapStylePicker />
       <RowGroup title="Sky">
-        <SwitchRow
+        <LayerSwitchRow
+          layerId="aircraft"
           icon={Plane}
           title="Aircraft"
           subtitle="Live positions every 10 seconds"
-          isOn={layers.aircraft}
-          onChange={(isOn) => setLayer("aircraft", isOn)}
         />
         {layers.aircraft && (
-          <SwitchRow
+          <LayerSwitchRow
+            layerId="militaryOnly"
             icon={Shield}
             title="Military only"
             subtitle="Military aircraft worldwide"
-            isOn={layers.militaryOnly}
-            onChange={(isOn) => setLayer("militaryOnly", isOn)}
           />
         )}
-        <SwitchRow
+        <LayerSwitchRow
+          layerId="weather"
           icon={CloudSun}
           title="Weather"
           subtitle="At the centre of the map"
-          isOn={layers.weather}
-          onChange={(isOn) => setLayer("weather", isOn)}
         />
       </RowGroup>
       <SpacecraftLayerRows />
