@@ -1,3 +1,6 @@
+/** Starts each list item of a plain-text description. */
+export const BULLET = "•";
+
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, " ").trim();
 }

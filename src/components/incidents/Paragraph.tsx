@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { BULLET } from "../../lib/text";
 import { SPACING } from "../../theme/layout";
 import Text from "../ui/Text";
-
-const BULLET = "•";
 
 interface ParagraphProps {
   text: string;

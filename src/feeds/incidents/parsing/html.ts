@@ -1,10 +1,10 @@
 import { Parser } from "htmlparser2";
 
+import { BULLET } from "../../../lib/text";
 import { normalizeParagraphs } from "./text";
 
 const PARAGRAPH_TAG_PATTERN = /^(p|div|ul|ol|table|tr|blockquote|h[1-6])$/;
 const HIDDEN_TAG_PATTERN = /^(script|style|title)$/;
-const BULLET = "•";
 
 /** Returns the text of `html`: a blank line between paragraphs and a bullet per list item. */
 export function convertHtmlToText(html: string): string {
