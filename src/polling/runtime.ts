@@ -9,7 +9,7 @@ import { createLocationTracker, type LocationTracker } from "./locationTracker";
 import type { Poller } from "./Poller";
 import { createScheduler, type PollingTask } from "./scheduler";
 import { createSpacecraftPoller, type SpacecraftPoller } from "./spacecraftPoller";
-import { createWeatherPoller, type WeatherPoller } from "./weatherPoller";
+import { createWeatherPoller } from "./weatherPoller";
 
 /** Everything below the components: one instance per mounted app. */
 export interface Runtime {
@@ -20,7 +20,6 @@ export interface Runtime {
   incidents: IncidentPoller;
   alerts: AlertPoller;
   spacecraft: SpacecraftPoller;
-  weather: WeatherPoller;
   /** Resolves once the settings and the location are known. Caches continue to load. */
   restore(): Promise<void>;
   /** Starts polling and watching the device. Call the result on leaving the foreground. */
@@ -92,7 +91,6 @@ export function createRuntime(services: AppServices): Runtime {
     incidents,
     alerts,
     spacecraft,
-    weather,
     restore,
     enterForeground,
   };

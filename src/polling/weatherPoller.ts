@@ -28,9 +28,7 @@ const weatherSchema = coordinateSchema.extend({
   fetchedAt: z.number(),
 });
 
-export type WeatherPoller = Poller;
-
-export function createWeatherPoller({ services, stores }: PollerContext): WeatherPoller {
+export function createWeatherPoller({ services, stores }: PollerContext): Poller {
   const storedWeather = createStoredValue({
     storage: services.storage,
     key: "weather",
