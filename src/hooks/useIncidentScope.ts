@@ -7,7 +7,7 @@ import {
   sortRegionalFirst,
 } from "../feeds/incidents/coverage";
 import { INCIDENT_FEEDS } from "../feeds/incidents/registry";
-import { sortBySeverity, sortNearbyIncidents } from "../lib/incidents/ordering";
+import { sortBySeverityAndTime, sortNearbyIncidents } from "../lib/incidents/ordering";
 import { isIncidentInBounds, listIncidentsWithin } from "../lib/incidents/proximity";
 import { isSelectedByViewport, overlapsBounds } from "../lib/incidents/regions";
 import type { Coordinate, Viewport } from "../models/geo";
@@ -56,7 +56,7 @@ function getViewContent(
       isSelectedByViewport(INCIDENT_FEEDS[feedId].regions, viewport),
   );
   const content = {
-    incidents: sortBySeverity(
+    incidents: sortBySeverityAndTime(
       incidents.filter((item) => isIncidentInBounds(item, viewport.bounds)),
     ),
     furtherIncidents: [],
@@ -74,7 +74,7 @@ function getWorldwideContent(
   activeFeedIds: readonly FeedId[],
 ): ScopeContent {
   return {
-    incidents: sortBySeverity(incidents),
+    incidents: sortBySeverityAndTime(incidents),
     furtherIncidents: [],
     feedIds: FEED_IDS.filter((feedId) => !isRegionalFeed(feedId) || activeFeedIds.includes(feedId)),
   };

@@ -1,6 +1,6 @@
 import { FEED_IDS, type FeedId, type Incident } from "../../models/incident";
 import { isSameEarthquake } from "./earthquakes";
-import { sortBySeverity } from "./ordering";
+import { sortBySeverityAndTime } from "./ordering";
 
 export function parseFeedId(incidentId: string): FeedId | undefined {
   return FEED_IDS.find((feedId) => incidentId.startsWith(`${feedId}:`));
@@ -17,7 +17,7 @@ export function findCurrentIncident(
 ): Incident | undefined {
   function findMatch(isMatch: (report: Incident) => boolean): Incident | undefined {
     const matches = incidents.filter((item) => isMatch(item) || item.otherReports?.some(isMatch));
-    return sortBySeverity(matches)[0];
+    return sortBySeverityAndTime(matches)[0];
   }
 
   return (

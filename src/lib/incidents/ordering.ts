@@ -23,7 +23,7 @@ export function sortMostSevereFirst(incidents: readonly Incident[]): Incident[] 
 }
 
 /** Returns `incidents` by descending severity with routine ones last, then newest first. */
-export function sortBySeverity(incidents: readonly Incident[]): Incident[] {
+export function sortBySeverityAndTime(incidents: readonly Incident[]): Incident[] {
   return incidents
     .map((incident) => ({
       incident,

@@ -19,7 +19,7 @@ const MIN_DISTRICT_EXTENT_DEG = 1.5;
 // A pan at one zoom reuses each outline. Entries are released with their incidents.
 const outlineCache = new WeakMap<MultiPolygon, { spacingDeg: number; outline: MultiPolygon }>();
 
-function simplifyRing(ring: Position[], spacingDeg: number): Position[] {
+function thinRing(ring: Position[], spacingDeg: number): Position[] {
   const lastIndex = ring.length - 1;
   let keptLon = Infinity;
   let keptLat = Infinity;
@@ -34,8 +34,8 @@ function simplifyRing(ring: Position[], spacingDeg: number): Position[] {
   });
 }
 
-function simplifyPolygon(rings: Position[][], spacingDeg: number): Position[][] {
-  const [outerRing, ...holes] = rings.map((ring) => simplifyRing(ring, spacingDeg));
+function thinPolygon(rings: Position[][], spacingDeg: number): Position[][] {
+  const [outerRing, ...holes] = rings.map((ring) => thinRing(ring, spacingDeg));
   if (!outerRing || outerRing.length < MIN_RING_LENGTH) return [];
   return [outerRing, ...holes.filter((hole) => hole.length >= MIN_RING_LENGTH)];
 }
@@ -44,7 +44,7 @@ function getOutline(geometry: MultiPolygon, spacingDeg: number): MultiPolygon {
   const cached = outlineCache.get(geometry);
   if (cached?.spacingDeg === spacingDeg) return cached.outline;
   const coordinates = geometry.coordinates
-    .map((rings) => simplifyPolygon(rings, spacingDeg))
+    .map((rings) => thinPolygon(rings, spacingDeg))
     .filter((rings) => rings.length > 0);
   const outline: MultiPolygon = { type: "MultiPolygon", coordinates };
   outlineCache.set(geometry, { spacingDeg, outline });

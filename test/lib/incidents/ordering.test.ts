@@ -1,4 +1,4 @@
-import { sortBySeverity, sortNearbyIncidents } from "../../../src/lib/incidents/ordering";
+import { sortBySeverityAndTime, sortNearbyIncidents } from "../../../src/lib/incidents/ordering";
 import { createIncident } from "../../support/factories";
 
 it("sorts by severity, then newest first, with routine incidents last", () => {
@@ -10,7 +10,7 @@ it("sorts by severity, then newest first, with routine incidents last", () => {
     createIncident({ title: "emergency", severity: "emergency", updatedAt: 1 }),
   ];
 
-  expect(sortBySeverity(incidents).map(({ title }) => title)).toEqual([
+  expect(sortBySeverityAndTime(incidents).map(({ title }) => title)).toEqual([
     "emergency",
     "newer advice",
     "older advice",
